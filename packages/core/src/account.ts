@@ -1,0 +1,52 @@
+import * as v from "valibot";
+
+const SHARDS = {
+  na: "na",
+  latam: "na",
+  br: "na",
+  eu: "eu",
+  ap: "ap",
+  kr: "kr",
+} as const;
+
+export type Region = keyof typeof SHARDS;
+
+export const REGION_NAMES: Record<Region, string> = {
+  na: "North America",
+  latam: "Latin America",
+  br: "Brazil",
+  eu: "Europe",
+  ap: "Asia Pacific",
+  kr: "Korea",
+};
+
+export const REGIONS = Object.keys(SHARDS) as Region[];
+
+export function shardOf(region: Region): string {
+  return SHARDS[region];
+}
+
+/** Any version of uuid. It becomes part of storage keys and of addresses. */
+export const PlayerIdSchema = v.pipe(
+  v.string(),
+  v.regex(/^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/),
+);
+
+export const AccountSchema = v.object({
+  /** The player's uuid at Riot. */
+  id: PlayerIdSchema,
+  gameName: v.string(),
+  tag: v.string(),
+  /** Null until Riot or the player has named it. */
+  region: v.nullable(v.picklist(REGIONS)),
+  addedAt: v.number(),
+  /** Since when the account has needed a new sign-in. */
+  signedOutAt: v.nullable(v.number()),
+});
+
+export type Account = v.InferOutput<typeof AccountSchema>;
+
+export function accountName({ gameName, tag }: Account): string {
+  if (!gameName) return "Your account";
+  return tag ? `${gameName}#${tag}` : gameName;
+}
