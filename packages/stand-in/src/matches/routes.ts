@@ -1,0 +1,3 @@
+import type { GameCall, Route } from "../http";
+
+export const matchRoutes: Route<GameCall>[] = [];
