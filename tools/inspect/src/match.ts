@@ -1,0 +1,3 @@
+export function inspectMatch(_text: string): unknown {
+  throw new Error("Not written yet.");
+}
