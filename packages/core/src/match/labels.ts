@@ -1,4 +1,4 @@
-import type { GameData } from "../catalog/catalog";
+import type { GameData, GameMap } from "../catalog/catalog";
 import { DASH } from "../format";
 import type { Totals } from "./formulas";
 import type { Cause, GameMode, MatchPlayer } from "./match";
@@ -105,9 +105,13 @@ export function queueName(names: Names, queue: string): string {
   );
 }
 
+export function mapOf(names: Names, mapId: string): GameMap | undefined {
+  return entry(names?.maps, mapId);
+}
+
 /** A map's path holds only its code name, which would mislead. */
 export function mapName(names: Names, mapId: string): string {
-  return entry(names?.maps, mapId)?.name ?? "Unknown map";
+  return mapOf(names, mapId)?.name ?? "Unknown map";
 }
 
 export function agentName(names: Names, agentId: string | null): string {
@@ -135,11 +139,19 @@ const CAUSE_NAMES: Record<Cause, string> = {
   other: "Other",
 };
 
+/** Abilities that Riot reports as weapons, which the catalog does not list. */
+const AGENT_WEAPONS: Record<string, string> = {
+  "856d9a7e-4b06-dc37-15dc-9d809c37cb90": "Headhunter",
+  "39099fb5-4293-def4-1e09-2e9080ce7456": "Tour de Force",
+  "95336ae4-45d4-1032-cfaf-6bad01910607": "Overdrive",
+};
+
 /** Takes a kill's `weapon`. */
 export function weaponName(names: Names, weapon: string): string {
   return (
     entry(CAUSE_NAMES, weapon) ??
     entry(names?.weapons, weapon)?.name ??
+    entry(AGENT_WEAPONS, weapon) ??
     "Unlisted weapon"
   );
 }
