@@ -1,0 +1,18 @@
+import * as v from "valibot";
+
+/** A moment in epoch milliseconds, before the year 2100. */
+export const Moment = v.pipe(
+  v.number(),
+  v.minValue(1),
+  v.maxValue(Date.UTC(2100, 0)),
+);
+
+export const Tier = v.nullish(
+  v.pipe(v.number(), v.integer(), v.minValue(0)),
+  0,
+);
+
+export const Count = v.nullish(v.pipe(v.number(), v.finite()), 0);
+
+/** Riot leaves a list null when it is empty, but never leaves it out. */
+export const Entries = v.nullable(v.array(v.unknown()), []);
