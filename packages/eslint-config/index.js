@@ -10,7 +10,7 @@ export default [
     ignores: [
       "**/{dist,.next,.expo,.turbo,.data}/",
       "apps/mobile/{ios,android}/",
-      "**/*-env.d.ts",
+      "**/{next,expo}-env.d.ts",
     ],
   },
   js.configs.recommended,

@@ -23,14 +23,12 @@ export function featuredBundles(standIn: StandIn, time: number): object[] {
     (skin) => skin.theme.index === theme.index,
   );
   const contents = [
-    ...random
-      .sample(skins, 4)
-      .map(({ id, price }) => ({
-        kind: "skin" as const,
-        id,
-        price,
-        paid: price,
-      })),
+    ...random.sample(skins, 4).map(({ id, price }) => ({
+      kind: "skin" as const,
+      id,
+      price,
+      paid: price,
+    })),
     ...ACCESSORY_KINDS.map((kind) => ({
       ...accessoryOf(theme, kind),
       price: 375,
