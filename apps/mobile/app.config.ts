@@ -1,0 +1,59 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+
+// Expo compiles this file alone, so the palette comes through its own loader.
+require("tsx/cjs");
+const { colors } = require("@companion/ui/colors");
+
+const appId = process.env.APP_ID ?? "com.example.companiontracker";
+
+export default {
+  name: "Companion Tracker",
+  slug: "companion-tracker",
+  scheme: "companiontracker",
+  version,
+  orientation: "portrait",
+  userInterfaceStyle: "dark",
+  backgroundColor: colors.background,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark.png",
+      backgroundColor: colors.background,
+    },
+    // Libraries ask for these, and the app uses none of them.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
+  plugins: [
+    "expo-router",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/mark.png",
+        imageWidth: 200,
+        backgroundColor: colors.background,
+      },
+    ],
+    [
+      "expo-notifications",
+      { icon: "./assets/notification.png", color: colors["accent-ink"] },
+    ],
+    "expo-background-task",
+    "./plugins/with-storage-size.js",
+    "./plugins/with-glance.js",
+  ],
+} satisfies ExpoConfig;

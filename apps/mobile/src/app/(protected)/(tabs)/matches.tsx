@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+
+import MatchesScreen from "@/components/matches/MatchesScreen";
+import TabPage from "@/components/TabPage";
+
+export default function MatchesRoute(): ReactElement {
+  return <TabPage content={() => <MatchesScreen />} />;
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+
+import TabPage from "@/components/TabPage";
+import WishlistScreen from "@/components/wishlist/WishlistScreen";
+
+export default function WishlistRoute(): ReactElement {
+  return <TabPage content={() => <WishlistScreen />} />;
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, View } from "react-native";
+
+import { colors } from "@companion/ui/colors";
+
+import Text from "./Text";
+
+export default function Loading({ label }: { label: string }): ReactElement {
+  return (
+    <View className="items-center gap-3 py-16">
+      <ActivityIndicator color={colors["accent-ink"]} aria-label={label} />
+      <Text size="small" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}

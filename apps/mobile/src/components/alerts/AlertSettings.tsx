@@ -1,0 +1,3 @@
+export default function AlertSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function PermissionCard(): null {
+  return null;
+}

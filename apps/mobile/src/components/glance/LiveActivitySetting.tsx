@@ -1,0 +1,3 @@
+export default function LiveActivitySetting(): null {
+  return null;
+}

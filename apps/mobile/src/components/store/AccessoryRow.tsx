@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+
+import { router } from "expo-router";
+
+import { itemOf } from "@companion/core/catalog/item";
+import type { CurrentStore } from "@companion/sync/store/records";
+import ItemArt from "@/components/ItemArt";
+import Price from "@/components/Price";
+import Section from "@/components/Section";
+import Text from "@/components/Text";
+import Touchable from "@/components/Touchable";
+
+export default function AccessoryRow({
+  store,
+}: {
+  store: CurrentStore;
+}): ReactElement {
+  return (
+    <Section title="Accessories">
+      {store.accessories.length === 0 ? (
+        <Text size="small" tone="muted">
+          No accessories are on offer right now.
+        </Text>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={{ marginHorizontal: -20 }}
+        >
+          <View className="flex-row gap-2.5 px-5">
+            {store.accessories.map(({ itemId, kind, costKC }) => {
+              const item = itemOf(store.items, itemId, kind);
+              return (
+                <Touchable
+                  key={itemId}
+                  onPress={() => router.push("/accessories")}
+                  className="border-border bg-card w-36 gap-1 border p-3"
+                >
+                  <ItemArt item={item} height={64} />
+                  <Text size="small" className="grow">
+                    {item.name}
+                  </Text>
+                  <Price amount={costKC} unit="KC" />
+                </Touchable>
+              );
+            })}
+          </View>
+        </ScrollView>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { router } from "expo-router";
+
+import AccountButton from "@/components/AccountButton";
+import PermissionCard from "@/components/alerts/PermissionCard";
+import CatalogProgress from "@/components/CatalogProgress";
+import IconButton from "@/components/IconButton";
+import Loading from "@/components/Loading";
+import MarketBanner from "@/components/market/MarketBanner";
+import Row from "@/components/Row";
+import Screen from "@/components/Screen";
+import RegionPicker from "@/components/sign-in/RegionPicker";
+import StreakBadge from "@/components/streak/StreakBadge";
+import { useAccount } from "@/lib/accounts/use-account";
+import { useRuntime } from "@/lib/runtime/use-runtime";
+import { useStore, useStoreRequest } from "@/lib/store/use-store";
+
+import AccessoryRow from "./AccessoryRow";
+import BundleList from "./BundleList";
+import OfferGrid from "./OfferGrid";
+import ResetClock from "./ResetClock";
+import StoreNotices from "./StoreNotices";
+import WalletBalances from "./WalletBalances";
+
+export default function StoreScreen(): ReactElement {
+  const { demo } = useRuntime();
+  const account = useAccount();
+  const store = useStore();
+  const { failure, refresh } = useStoreRequest();
+  const needsRegion = account.region === null;
+
+  return (
+    <Screen
+      title="Store"
+      onRefresh={refresh}
+      actions={
+        <>
+          <StreakBadge />
+          {store && (
+            <IconButton
+              icon="share-variant"
+              label="Share"
+              onPress={() => router.push("/story?kind=store")}
+            />
+          )}
+          <AccountButton />
+        </>
+      }
+    >
+      {store && (
+        <View className="flex-row flex-wrap items-end justify-between gap-x-3">
+          <ResetClock resetsAt={store.resetsAt} />
+          <WalletBalances />
+        </View>
+      )}
+      {needsRegion ? <RegionPicker /> : <StoreNotices />}
+      {store ? (
+        <>
+          <OfferGrid store={store} />
+          <MarketBanner store={store} />
+          <CatalogProgress />
+          <PermissionCard />
+          <BundleList store={store} />
+          <AccessoryRow store={store} />
+        </>
+      ) : (
+        !failure && !needsRegion && <Loading label="Fetching your store…" />
+      )}
+      {demo && (
+        <Row
+          icon="flask-outline"
+          title="Demo controls"
+          onPress={() => router.push("/demo")}
+        />
+      )}
+    </Screen>
+  );
+}

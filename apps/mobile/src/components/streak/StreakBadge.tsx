@@ -1,0 +1,3 @@
+export default function StreakBadge(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Sync } from "@companion/sync/sync";
+
+export async function publishGlance(_sync: Sync): Promise<void> {}

@@ -1,0 +1,39 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { create } from "zustand";
+
+import type { Failure } from "@companion/core/failure";
+import { Sync } from "@companion/sync/sync";
+import type { Demo } from "@/lib/demo/open-demo";
+import { devicePorts } from "@/lib/device/ports";
+
+/** What the screens run on: the player's own data, or the demo's. */
+export interface Runtime {
+  sync: Sync;
+  queries: QueryClient;
+  demo: Demo | null;
+}
+
+interface RuntimeState {
+  runtime: Runtime | null;
+  /** Why the app could not start. */
+  failure: Failure | null;
+  realSync: Promise<Sync> | null;
+}
+
+export const useRuntimeState = create<RuntimeState>(() => ({
+  runtime: null,
+  failure: null,
+  realSync: null,
+}));
+
+/** The player's own `Sync`: one for the screens and the background task alike. */
+export function openRealSync(): Promise<Sync> {
+  const realSync =
+    useRuntimeState.getState().realSync ??
+    Sync.open(devicePorts("")).catch((error: unknown) => {
+      useRuntimeState.setState({ realSync: null });
+      throw error;
+    });
+  useRuntimeState.setState({ realSync });
+  return realSync;
+}

@@ -1,0 +1,1 @@
+// Mocks of the capture and sharing modules.
