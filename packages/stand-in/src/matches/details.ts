@@ -38,7 +38,14 @@ export function detailsOf(
 ): object {
   const random = new Random(match.id);
   const seats = seatLobby(random, match, player.puuid);
-  const arena: Arena = { random, seats, isLean, kills: [], gameTime: 55_000 };
+  const arena: Arena = {
+    random,
+    scenery: new Random(`${match.id}/scenery`),
+    seats,
+    isLean,
+    kills: [],
+    gameTime: 55_000,
+  };
   const { teams, roundResults, roundsClaimed } = playMatch(arena, match);
   const isCustom = match.queue === "";
   const players = seats.map((seat, index) => ({

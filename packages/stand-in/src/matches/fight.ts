@@ -22,6 +22,8 @@ interface Sheet {
 /** What is common to the rounds of one simulated match. */
 export interface Arena {
   random: Random;
+  /** Draws positions alone, so that a lean reply tells of the same fights. */
+  scenery: Random;
   seats: Seat[];
   /** Leaves out the bystanders' positions, which are most of a reply's size. */
   isLean: boolean;
@@ -62,14 +64,14 @@ export class Fight {
   }
 
   place(): { x: number; y: number } {
-    const { random } = this.arena;
-    return { x: random.int(-3600, 3600), y: random.int(-3600, 3600) };
+    const { scenery } = this.arena;
+    return { x: scenery.int(-3600, 3600), y: scenery.int(-3600, 3600) };
   }
 
   positions(seats: Seat[]): object[] {
     return seats.map(({ subject }) => ({
       subject,
-      viewRadians: this.arena.random.int(0, 6_283_185) / 1e6,
+      viewRadians: this.arena.scenery.int(0, 6_283_185) / 1e6,
       location: this.place(),
     }));
   }

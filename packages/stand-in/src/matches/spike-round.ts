@@ -26,7 +26,7 @@ function duel(
   const assistants = random.chance(0.45)
     ? random.sample(enemies, 1).filter((seat) => seat !== killer)
     : [];
-  fight.time += random.chance(0.35)
+  fight.time += random.chance(0.5)
     ? random.int(400, 4500)
     : random.int(5500, 12_000);
   for (const seat of assistants) fight.hit(seat, victim, random.int(25, 70));
