@@ -1,9 +1,10 @@
-import * as v from "valibot";
+import { NO_STREAK, StreakSchema } from "@companion/core/streak/streak";
 
 import { appRecord } from "../records/record";
 
+/** One streak per install, whichever account is active. */
 export const streakRecord = appRecord("streak", {
   version: 1,
-  schema: v.object({ count: v.number() }),
-  empty: { count: 0 },
+  schema: StreakSchema,
+  empty: NO_STREAK,
 });
