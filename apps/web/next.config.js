@@ -9,6 +9,8 @@ export default {
   rewrites: async () => [{ source: "/legal", destination: "/" }],
   poweredByHeader: false,
   agentRules: false,
+  experimental: { agentUpgrade: false },
+  logging: { incomingRequests: false },
   devIndicators: false,
   images: { unoptimized: true },
   // The `check-types` script does this.
