@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+
+import { router } from "expo-router";
+
+import type { Item } from "@companion/core/catalog/item";
+import { formatVP } from "@companion/core/format";
+import { saving } from "@companion/core/market/market";
+import type { MarketOffer } from "@companion/core/store/storefront";
+import DiscountTag from "@/components/DiscountTag";
+import Price from "@/components/Price";
+import SkinCard from "@/components/SkinCard";
+import Affordability from "@/components/store/Affordability";
+import Text from "@/components/Text";
+import TierLabel from "@/components/TierLabel";
+import { useWished } from "@/lib/wishlist/use-wished";
+
+export default function MarketCard({
+  offer,
+  skin,
+  hasBiggestDiscount,
+  savesMost,
+  selection,
+}: {
+  offer: MarketOffer;
+  skin: Item;
+  hasBiggestDiscount: boolean;
+  savesMost: boolean;
+  /** While cards are being added up, a tap selects instead of opening. */
+  selection: { isSelected: boolean; toggle(): void } | null;
+}): ReactElement {
+  const [isWished] = useWished(skin.id);
+  const marks = [isWished && "On wishlist", hasBiggestDiscount && "Biggest %", savesMost && "Saves most"]
+    .filter(Boolean)
+    .join(" · ");
+  return (
+    <SkinCard
+      skin={skin}
+      isChecked={selection?.isSelected}
+      onPress={selection?.toggle ?? (() => router.push(`/skin/${skin.id}`))}
+      top={
+        <>
+          <DiscountTag percent={offer.discountPct} />
+          <TierLabel tier={skin.tier} />
+        </>
+      }
+      note={marks}
+    >
+      <Price amount={offer.discountCost} was={offer.baseCost} />
+      <Text size="caption" tone="muted">
+        {`You save ${formatVP(saving(offer))}`}
+      </Text>
+      <Affordability skinId={skin.id} costVP={offer.discountCost} />
+    </SkinCard>
+  );
+}

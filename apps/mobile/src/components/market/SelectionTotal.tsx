@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { formatVP, plural } from "@companion/core/format";
+import { totalOf } from "@companion/core/market/market";
+import type { MarketOffer } from "@companion/core/store/storefront";
+import { shortfall } from "@companion/core/store/wallet";
+import Button from "@/components/Button";
+import Text from "@/components/Text";
+import { useWallet } from "@/lib/store/use-store";
+
+/** What the selected cards would cost in the game. `offers` is null until selecting starts. */
+export default function SelectionTotal({
+  offers,
+  onStart,
+  onDone,
+}: {
+  offers: MarketOffer[] | null;
+  onStart(): void;
+  onDone(): void;
+}): ReactElement {
+  const wallet = useWallet();
+  if (!offers)
+    return <Button variant="secondary" icon="calculator" label="Add up cards" onPress={onStart} />;
+
+  const { cost, saved } = totalOf(offers);
+  const short = shortfall(cost, wallet);
+  const need = short === null ? "" : short > 0 ? ` · ${formatVP(short)} still needed` : " · you have enough";
+  return (
+    <View className="flex-row items-center gap-3">
+      <View accessible aria-live="polite" className="flex-1">
+        <Text medium>
+          {offers.length > 0 ? `${plural(offers.length, "card")}: ${formatVP(cost)}` : "Tap cards to add them up"}
+        </Text>
+        <Text size="small" tone="muted">
+          {offers.length > 0 ? `You save ${formatVP(saved)}${need}` : "Buying happens in the game."}
+        </Text>
+      </View>
+      <Button variant="secondary" label="Done" onPress={onDone} />
+    </View>
+  );
+}
