@@ -35,6 +35,10 @@ export function isCallback(url: string): boolean {
   return CALLBACK.test(url);
 }
 
+export function canRenew(cookies: Record<string, string>): boolean {
+  return !!cookies.ssid;
+}
+
 function answerIn(url: string): Record<string, string> {
   return Object.fromEntries(new URLSearchParams(CALLBACK.exec(url)?.[1] ?? ""));
 }

@@ -15,6 +15,7 @@ import {
 } from "@companion/riot/sign-in/identity";
 import { claimsOf } from "@companion/riot/sign-in/tokens";
 import {
+  canRenew,
   isCallback,
   tokensFromCallback,
   webViewSignInUrl,
@@ -29,6 +30,7 @@ export interface WebViewSignIn {
   /** The address whose cookies `finish` needs. */
   cookieUrl: string;
   isCallback(url: string): boolean;
+  canRenew(cookies: Record<string, string>): boolean;
   finish(callbackUrl: string, cookies: Record<string, string>): Promise<string>;
 }
 
@@ -76,9 +78,10 @@ export function beginWebViewSignIn(sync: Sync): WebViewSignIn {
     url: webViewSignInUrl(attempt),
     cookieUrl: `${AUTH_ORIGIN}/`,
     isCallback,
+    canRenew,
     async finish(callbackUrl, cookies) {
       const tokens = tokensFromCallback(callbackUrl, attempt);
-      if (!cookies.ssid) {
+      if (!canRenew(cookies)) {
         throw new Failure("sign-in", {
           message:
             "Riot gave no way to stay signed in. Try again with “Stay signed in” ticked, or use the browser.",

@@ -20,16 +20,30 @@ export default function BrowserSignInScreen(): ReactElement {
   return (
     <Screen
       title="Sign in"
-      footer={<Button label="Finish signing in" isBusy={isFinishing} onPress={() => finish(address)} />}
+      footer={
+        <Button
+          label="Finish signing in"
+          isBusy={isFinishing}
+          onPress={() => finish(address)}
+        />
+      }
     >
       <Section title="Step 1">
-        <Text>Sign in on Riot's page. Google, Apple and passkeys work there.</Text>
-        <Button variant="secondary" icon="open-in-new" label="Open Riot's page" onPress={open} />
+        <Text>
+          Sign in on Riot's page. Google, Apple and passkeys work there.
+        </Text>
+        <Button
+          variant="secondary"
+          icon="open-in-new"
+          label="Open Riot's page"
+          onPress={open}
+        />
       </Section>
       <Section title="Step 2">
         <Text>
-          You will end on a “localhost” page that does not load. That is expected. Copy its address,
-          from the address bar or the share button, and close the browser.
+          You will end on a “localhost” page that does not load. That is
+          expected. Copy its address, from the address bar or the share button,
+          and close the browser.
         </Text>
       </Section>
       <Section title="Step 3">

@@ -44,7 +44,8 @@ export default function RiotPage(): ReactElement {
         }
         // Android lets a load through when the answer above takes over 250 ms.
         onNavigationStateChange={({ url: next }) => {
-          if (!catchAnswer(next) && next.startsWith("https://")) setAddress(next);
+          if (!catchAnswer(next) && next.startsWith("https://"))
+            setAddress(next);
         }}
         onError={({ nativeEvent }) => pageFailed(nativeEvent.url ?? "")}
       />

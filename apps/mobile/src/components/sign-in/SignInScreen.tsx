@@ -9,8 +9,8 @@ export default function SignInScreen(): ReactElement {
   return (
     <Screen title="Sign in">
       <Text tone="muted" className="pb-2">
-        You sign in on Riot's own page, and the app never sees your password. An account that is
-        here already keeps its history and wishlist.
+        You sign in on Riot's own page, and the app never sees your password. An
+        account that is here already keeps its history and wishlist.
       </Text>
       <SignInChoices />
     </Screen>

@@ -8,7 +8,8 @@ import { useSignInWays } from "@/lib/sign-in/ways";
 import RiotPage from "./RiotPage";
 
 export default function WebViewSignInScreen(): ReactElement {
-  if (!useSignInWays().includes("web-view")) return <Redirect href="/sign-in" />;
+  if (!useSignInWays().includes("web-view"))
+    return <Redirect href="/sign-in" />;
   return (
     <Screen title="Sign in" scrolls={false}>
       <RiotPage />

@@ -11,7 +11,7 @@ import Screen from "@/components/Screen";
 import Text from "@/components/Text";
 import { enterDemo, leaveDemo } from "@/lib/runtime/launch";
 import { useRuntime } from "@/lib/runtime/use-runtime";
-import { signInWays } from "@/lib/sign-in/ways";
+import { useSignInWays } from "@/lib/sign-in/ways";
 
 import SignInChoices from "./SignInChoices";
 
@@ -35,6 +35,7 @@ const PROMISES: [IconName, string, string][] = [
 
 export default function WelcomeScreen(): ReactElement {
   const { demo } = useRuntime();
+  const isDemoTheOnlyWay = useSignInWays().length === 0 && !demo;
   const toggleDemo = useMutation({ mutationFn: demo ? leaveDemo : enterDemo });
   return (
     <Screen>
@@ -72,7 +73,7 @@ export default function WelcomeScreen(): ReactElement {
       </View>
       <SignInChoices />
       <Button
-        variant={signInWays().length === 0 && !demo ? "primary" : "secondary"}
+        variant={isDemoTheOnlyWay ? "primary" : "secondary"}
         label={demo ? "Leave the demo" : "Try the demo"}
         isBusy={toggleDemo.isPending}
         onPress={toggleDemo.mutate}

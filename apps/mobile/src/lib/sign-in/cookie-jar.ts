@@ -15,7 +15,9 @@ export async function readWebViewCookies(
 ): Promise<Record<string, string>> {
   for (let attempt = 1; ; attempt++) {
     const jar = await CookieManager.get(url, { iosCookieStore: "webKit" });
-    const cookies = Object.fromEntries(Object.values(jar).map(({ name, value }) => [name, value]));
+    const cookies = Object.fromEntries(
+      Object.values(jar).map(({ name, value }) => [name, value]),
+    );
     if (isComplete(cookies) || attempt === ATTEMPTS) return cookies;
     await new Promise((resolve) => setTimeout(resolve, PAUSE));
   }

@@ -20,7 +20,9 @@ export function useBrowserSignIn(): BrowserSignIn {
   const sync = useSync();
   // One attempt for the screen's life, so an address from any opening is good.
   const [signIn] = useState(() => beginBrowserSignIn(sync));
-  const opening = useMutation({ mutationFn: async () => openBrowserAsync((await signIn).url) });
+  const opening = useMutation({
+    mutationFn: async () => openBrowserAsync((await signIn).url),
+  });
   const finishing = useFinishSignIn(
     async (pasted: string) => (await signIn).finish(pasted),
     () => {},

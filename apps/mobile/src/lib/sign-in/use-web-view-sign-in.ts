@@ -54,7 +54,8 @@ export function useWebViewSignIn(onFailed: () => void): WebViewSignIn {
     catchAnswer,
     pageFailed(address) {
       if (catchAnswer(address) || isOver.current) return;
-      const message = "Riot's page did not load. Check your network and try again.";
+      const message =
+        "Riot's page did not load. Check your network and try again.";
       fail(new Failure("offline", { message }));
     },
   };

@@ -1,10 +1,12 @@
 import { Platform, TurboModuleRegistry } from "react-native";
 
+import { useRuntime } from "@/lib/runtime/use-runtime";
+
 export type SignInWay = "web-view" | "browser";
 
-/** A browser cannot call Riot, and Expo Go lacks the cookie module. */
-export function signInWays(): SignInWay[] {
-  if (Platform.OS === "web") return [];
+/** Neither a browser nor the demo can call Riot, and Expo Go lacks the cookie module. */
+export function useSignInWays(): SignInWay[] {
+  if (useRuntime().demo || Platform.OS === "web") return [];
   return TurboModuleRegistry.get("CookieManager")
     ? ["web-view", "browser"]
     : ["browser"];
