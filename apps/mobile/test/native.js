@@ -118,6 +118,7 @@ const video = {
   useVideoPlayer: (source) => ({
     source,
     status: "readyToPlay",
+    play() {},
     addListener: () => ({ remove() {} }),
   }),
   VideoView: hostView("video"),

@@ -92,3 +92,15 @@ export type CatalogPartName = keyof CatalogParts;
 export function actAt(acts: Act[], time: number): Act | undefined {
   return acts.find((act) => act.startsAt <= time && time < act.endsAt);
 }
+
+/** A variant's own name is in brackets after the skin's: "(Variant 1 Red)". */
+export function variantName(
+  chromas: SkinLooks["chromas"],
+  index: number,
+): string {
+  if (index === 0) return "Standard";
+  return (
+    /[(（]([^()（）]+)[)）]$/.exec(chromas[index]?.name ?? "")?.[1] ??
+    `Variant ${index}`
+  );
+}

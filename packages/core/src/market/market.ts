@@ -90,3 +90,15 @@ export function totalOf(offers: MarketOffer[]): {
     saved: offers.reduce((sum, offer) => sum + saving(offer), 0),
   };
 }
+
+export interface PastDeal {
+  seenAt: number;
+  offer: MarketOffer;
+}
+
+export function pastBestDeals(markets: KeptMarket[]): PastDeal[] {
+  return markets.flatMap(({ items, firstSeenAt }) => {
+    const offer = bestDeal(items);
+    return offer ? [{ seenAt: firstSeenAt, offer }] : [];
+  });
+}

@@ -16,10 +16,14 @@ export function skinHistory(
 ): SkinHistory {
   return {
     stores: snapshots.flatMap(({ offers, resetsAt }) =>
-      offers.filter((offer) => isSkin(offer.skinLevelId)).map(({ costVP }) => ({ resetsAt, costVP })),
+      offers
+        .filter((offer) => isSkin(offer.skinLevelId))
+        .map(({ costVP }) => ({ resetsAt, costVP })),
     ),
     markets: markets.flatMap(({ items, firstSeenAt }) =>
-      items.filter((offer) => isSkin(offer.skinLevelId)).map((offer) => ({ seenAt: firstSeenAt, offer })),
+      items
+        .filter((offer) => isSkin(offer.skinLevelId))
+        .map((offer) => ({ seenAt: firstSeenAt, offer })),
     ),
   };
 }

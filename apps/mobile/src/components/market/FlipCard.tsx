@@ -52,7 +52,7 @@ export default function FlipCard({
         <Touchable
           aria-label={`Reveal card ${position}`}
           onPress={() => void reveal().catch(showFailure)}
-          className="grow border border-outline"
+          className="border-outline grow border"
         >
           <Wash color={colors["accent-wash"]} />
           <View className="min-h-52 grow items-center justify-center gap-2 px-2">

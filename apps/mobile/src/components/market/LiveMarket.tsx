@@ -4,7 +4,12 @@ import { View } from "react-native";
 import { router } from "expo-router";
 
 import { itemOf, type Items } from "@companion/core/catalog/item";
-import { bestDeal, biggestDiscount, sortOffers, type MarketOrder } from "@companion/core/market/market";
+import {
+  bestDeal,
+  biggestDiscount,
+  sortOffers,
+  type MarketOrder,
+} from "@companion/core/market/market";
 import type { NightMarket } from "@companion/core/store/storefront";
 import type { Choice } from "@/components/ChoiceList";
 import Grid from "@/components/Grid";
@@ -42,18 +47,31 @@ export default function LiveMarket({
   /** Null unless the player is adding cards up. */
   const [selected, setSelected] = useState<string[] | null>(null);
   const toggle = (id: string): void =>
-    setSelected((ids) => (ids?.includes(id) ? ids.filter((other) => other !== id) : [...(ids ?? []), id]));
+    setSelected((ids) =>
+      ids?.includes(id)
+        ? ids.filter((other) => other !== id)
+        : [...(ids ?? []), id],
+    );
 
   return (
     <Screen
       title="Night Market"
       onRefresh={refresh}
       actions={
-        <IconButton icon="share-variant" label="Share" onPress={() => router.push("/story?kind=market")} />
+        <IconButton
+          icon="share-variant"
+          label="Share"
+          onPress={() => router.push("/story?kind=market")}
+        />
       }
       footer={
         <SelectionTotal
-          offers={selected && market.items.filter(({ skinLevelId }) => selected.includes(skinLevelId))}
+          offers={
+            selected &&
+            market.items.filter(({ skinLevelId }) =>
+              selected.includes(skinLevelId),
+            )
+          }
           onStart={() => setSelected([])}
           onDone={() => setSelected(null)}
         />
@@ -61,7 +79,12 @@ export default function LiveMarket({
     >
       <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <TimeLeft endsAt={market.endsAt} />
-        <Select title="Sort by" choices={ORDERS} value={order} onChange={setOrder} />
+        <Select
+          title="Sort by"
+          choices={ORDERS}
+          value={order}
+          onChange={setOrder}
+        />
       </View>
       <StoreNotices section="nightMarket" />
       <Grid>
@@ -79,7 +102,12 @@ export default function LiveMarket({
                 skin={itemOf(items, id)}
                 hasBiggestDiscount={offer === biggestDiscount(market.items)}
                 savesMost={offer === bestDeal(market.items)}
-                selection={selected && { isSelected: selected.includes(id), toggle: () => toggle(id) }}
+                selection={
+                  selected && {
+                    isSelected: selected.includes(id),
+                    toggle: () => toggle(id),
+                  }
+                }
               />
             </FlipCard>
           );

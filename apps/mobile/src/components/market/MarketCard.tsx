@@ -29,7 +29,11 @@ export default function MarketCard({
   selection: { isSelected: boolean; toggle(): void } | null;
 }): ReactElement {
   const [isWished] = useWished(skin.id);
-  const marks = [isWished && "On wishlist", hasBiggestDiscount && "Biggest %", savesMost && "Saves most"]
+  const marks = [
+    isWished && "On wishlist",
+    hasBiggestDiscount && "Biggest %",
+    savesMost && "Saves most",
+  ]
     .filter(Boolean)
     .join(" · ");
   return (

@@ -19,14 +19,18 @@ export default function MarketScreen(): ReactElement {
   const market = hasEnded ? null : store?.nightMarket;
 
   if (store && market && faceDown)
-    return <LiveMarket market={market} items={store.items} faceDown={faceDown} />;
+    return (
+      <LiveMarket market={market} items={store.items} faceDown={faceDown} />
+    );
 
   // With no store, or an unreadable market, "not live" would be a guess.
   const isNotLive = store && !market && !store.unread.includes("nightMarket");
   return (
     <Screen title="Night Market" onRefresh={refresh}>
       <StoreNotices section="nightMarket" />
-      {(market || (!store && !failure)) && <Loading label="Opening the market…" />}
+      {(market || (!store && !failure)) && (
+        <Loading label="Opening the market…" />
+      )}
       {isNotLive && (
         <EmptyState
           icon="weather-night"

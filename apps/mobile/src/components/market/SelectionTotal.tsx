@@ -21,19 +21,35 @@ export default function SelectionTotal({
 }): ReactElement {
   const wallet = useWallet();
   if (!offers)
-    return <Button variant="secondary" icon="calculator" label="Add up cards" onPress={onStart} />;
+    return (
+      <Button
+        variant="secondary"
+        icon="calculator"
+        label="Add up cards"
+        onPress={onStart}
+      />
+    );
 
   const { cost, saved } = totalOf(offers);
   const short = shortfall(cost, wallet);
-  const need = short === null ? "" : short > 0 ? ` · ${formatVP(short)} still needed` : " · you have enough";
+  const need =
+    short === null
+      ? ""
+      : short > 0
+        ? ` · ${formatVP(short)} still needed`
+        : " · you have enough";
   return (
     <View className="flex-row items-center gap-3">
       <View accessible aria-live="polite" className="flex-1">
         <Text medium>
-          {offers.length > 0 ? `${plural(offers.length, "card")}: ${formatVP(cost)}` : "Tap cards to add them up"}
+          {offers.length > 0
+            ? `${plural(offers.length, "card")}: ${formatVP(cost)}`
+            : "Tap cards to add them up"}
         </Text>
         <Text size="small" tone="muted">
-          {offers.length > 0 ? `You save ${formatVP(saved)}${need}` : "Buying happens in the game."}
+          {offers.length > 0
+            ? `You save ${formatVP(saved)}${need}`
+            : "Buying happens in the game."}
         </Text>
       </View>
       <Button variant="secondary" label="Done" onPress={onDone} />

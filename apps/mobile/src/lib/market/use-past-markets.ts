@@ -13,6 +13,8 @@ export function usePastMarkets(): { deals: PastDeal[]; items: Items } {
   const isLive = !useHasPassed(market?.endsAt) && !!market;
   // The newest kept market is the store's own, for as long as that is live.
   const deals = pastBestDeals(isLive ? markets.slice(1) : markets);
-  const { items, isLoading } = useItems(deals.map(({ offer }) => offer.skinLevelId));
+  const { items, isLoading } = useItems(
+    deals.map(({ offer }) => offer.skinLevelId),
+  );
   return { deals: isLoading ? [] : deals, items };
 }
