@@ -54,4 +54,11 @@ export const LEGAL_SECTIONS: LegalSection[] = [
       "“Delete my relay data”, in Friends and in Feedback & Voting, erases your identity, name, pairs, shared store, votes and feedback at once. An identity that goes unused for 400 days is erased in the same way.",
     ],
   },
+  {
+    title: "Credits",
+    paragraphs: [
+      "The names, pictures and videos of items come from valorant-api.com, a community catalog that is not endorsed by Riot Games.",
+      "The typeface is IBM Plex Sans, © IBM Corp., under the SIL Open Font License 1.1. The icons are Material Design Icons by Pictogrammers, under the Apache License 2.0.",
+    ],
+  },
 ];
