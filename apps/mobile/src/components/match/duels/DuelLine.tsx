@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { formatNumber } from "@companion/core/format";
+import type { Duel } from "@companion/core/match/duels";
+import { agentName } from "@companion/core/match/labels";
+import Text from "@/components/Text";
+import { useMatchView } from "@/lib/match/match-view";
+import { tally, tallyTone } from "@/lib/match/words";
+
+import AgentPortrait from "../AgentPortrait";
+
+export default function DuelLine({
+  duel: { opponent, won, lost, dealt, taken },
+}: {
+  duel: Duel;
+}): ReactElement {
+  const { names, nameOf } = useMatchView();
+  return (
+    <View accessible className="flex-row items-center gap-2.5 px-3 py-2">
+      <AgentPortrait agentId={opponent.agentId} />
+      <View className="flex-1">
+        <Text size="small" numberOfLines={1}>
+          {nameOf(opponent)}
+        </Text>
+        <Text size="caption" tone="muted">
+          {dealt + taken > 0
+            ? `${formatNumber(dealt)} dealt · ${formatNumber(taken)} taken`
+            : agentName(names, opponent.agentId)}
+        </Text>
+      </View>
+      <View className="items-center gap-1">
+        <Text size="small" medium tone={tallyTone(won, lost)}>
+          {tally(won, lost)}
+        </Text>
+        <View className="bg-raised h-1 w-16 flex-row">
+          <View className="bg-win" style={{ flexGrow: won }} />
+          <View className="bg-loss" style={{ flexGrow: lost }} />
+        </View>
+      </View>
+    </View>
+  );
+}
