@@ -17,3 +17,17 @@ export function isDue(row: MatchRow, now: number, isListed: boolean): boolean {
   if (!row.problem || isPassing(row)) return true;
   return isListed && Math.abs(now - row.problem.at) >= DAY;
 }
+
+/** Why a row has no summary. */
+export function waitingText(row: MatchRow): string {
+  switch (row.problem?.kind) {
+    case "missing":
+      return isPassing(row) ? "Not ready yet" : "No longer at Riot";
+    case "unreadable":
+      return "Could not be read";
+    case "failed":
+      return "Download failed";
+    default:
+      return "Waiting for details";
+  }
+}

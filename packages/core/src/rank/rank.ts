@@ -78,3 +78,9 @@ export function rankOf(
     act,
   };
 }
+
+/** Whether an update of the rank's own act has left the player somewhere else. */
+export function isBehind(rank: Rank, update: RrUpdate): boolean {
+  const isSamePlace = update.tier === rank.tier && update.rr === rank.rr;
+  return update.actId === rank.act?.id && !isSamePlace;
+}
