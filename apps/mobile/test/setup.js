@@ -17,6 +17,9 @@ jest.mock(
 );
 jest.mock("expo-video", () => require("./native").video);
 
+jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => ({ type: "cancel" })) }));
+jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn(async () => "") }));
+
 // With no sizes, a list renders every one of its rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

@@ -35,7 +35,7 @@ const WireContract = v.object({
   displayName: Name,
   content: v.object({
     relationType: v.nullish(v.string()),
-    relationUuid: v.nullish(Id, ""),
+    relationUuid: v.nullish(Id),
     chapters: v.array(
       v.object({
         isEpilogue: v.boolean(),
@@ -63,7 +63,7 @@ function toPass({
   return {
     id: uuid,
     name: displayName,
-    actId: content.relationUuid,
+    actId: content.relationUuid ?? "",
     levels: content.chapters.flatMap(({ isEpilogue, levels, freeRewards }) =>
       levels.map((level, index) => ({
         ...level,

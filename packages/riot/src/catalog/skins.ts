@@ -23,7 +23,7 @@ const WireSkin = v.object({
   uuid: Id,
   displayName: Name,
   displayIcon: Link,
-  themeUuid: v.nullish(Id, ""),
+  themeUuid: v.nullish(Id),
   contentTierUuid: v.nullish(Id),
   levels: v.array(v.object(look)),
   chromas: v.array(v.object({ ...look, fullRender: Link, swatch: Link })),
@@ -64,7 +64,7 @@ export function compactSkins(
     parts[`looks-${weapon.uuid}`] = looks;
     for (const skin of readEach(WireSkin, weapon.skins).read) {
       const [first, ...laterLevels] = skin.levels;
-      if (!first || HIDDEN_THEMES.includes(skin.themeUuid)) continue;
+      if (!first || HIDDEN_THEMES.includes(skin.themeUuid ?? "")) continue;
       const id = first.uuid;
       parts.skins[id] = {
         id,

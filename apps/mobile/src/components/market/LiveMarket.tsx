@@ -11,6 +11,7 @@ import {
   type MarketOrder,
 } from "@companion/core/market/market";
 import type { NightMarket } from "@companion/core/store/storefront";
+import Chip from "@/components/Chip";
 import type { Choice } from "@/components/ChoiceList";
 import Grid from "@/components/Grid";
 import IconButton from "@/components/IconButton";
@@ -65,26 +66,28 @@ export default function LiveMarket({
         />
       }
       footer={
-        <SelectionTotal
-          offers={
-            selected &&
-            market.items.filter(({ skinLevelId }) =>
+        selected && (
+          <SelectionTotal
+            offers={market.items.filter(({ skinLevelId }) =>
               selected.includes(skinLevelId),
-            )
-          }
-          onStart={() => setSelected([])}
-          onDone={() => setSelected(null)}
-        />
+            )}
+            onDone={() => setSelected(null)}
+          />
+        )
       }
     >
       <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <TimeLeft endsAt={market.endsAt} />
-        <Select
-          title="Sort by"
-          choices={ORDERS}
-          value={order}
-          onChange={setOrder}
-        />
+        <View className="flex-row flex-wrap gap-x-2">
+          {!selected && <Chip label="Add up" onPress={() => setSelected([])} />}
+          <Select
+            title="Sort by"
+            label={order === "game" ? "Sort" : undefined}
+            choices={ORDERS}
+            value={order}
+            onChange={setOrder}
+          />
+        </View>
       </View>
       <StoreNotices section="nightMarket" />
       <Grid>

@@ -9,27 +9,15 @@ import Button from "@/components/Button";
 import Text from "@/components/Text";
 import { useWallet } from "@/lib/store/use-store";
 
-/** What the selected cards would cost in the game. `offers` is null until selecting starts. */
+/** What the selected cards would cost in the game. */
 export default function SelectionTotal({
   offers,
-  onStart,
   onDone,
 }: {
-  offers: MarketOffer[] | null;
-  onStart(): void;
+  offers: MarketOffer[];
   onDone(): void;
 }): ReactElement {
   const wallet = useWallet();
-  if (!offers)
-    return (
-      <Button
-        variant="secondary"
-        icon="calculator"
-        label="Add up cards"
-        onPress={onStart}
-      />
-    );
-
   const { cost, saved } = totalOf(offers);
   const short = shortfall(cost, wallet);
   const need =

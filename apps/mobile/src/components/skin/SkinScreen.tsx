@@ -33,8 +33,8 @@ export default function SkinScreen(): ReactElement {
       />
       <SkinOffers skinId={skin.id} />
       <CatalogProgress />
-      <LevelList looks={looks} />
       <SkinSightings skinId={skin.id} looks={looks} />
+      <LevelList looks={looks} />
     </Screen>
   );
 }
