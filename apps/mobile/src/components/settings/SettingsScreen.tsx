@@ -10,6 +10,7 @@ import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import { APP_VERSION } from "@/lib/device/app-version";
 
+import BackupSetting from "./BackupSetting";
 import LanguageSetting from "./LanguageSetting";
 
 export default function SettingsScreen(): ReactElement {
@@ -22,6 +23,9 @@ export default function SettingsScreen(): ReactElement {
       <Section title="Store">
         <MarketSetting />
         <LanguageSetting />
+      </Section>
+      <Section title="Backup">
+        <BackupSetting />
       </Section>
       <Section title="About" note={`Version ${APP_VERSION}`}>
         <Row
