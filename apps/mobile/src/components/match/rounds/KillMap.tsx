@@ -6,7 +6,12 @@ import Svg, { Circle, G, Line, Path } from "react-native-svg";
 import { plural } from "@companion/core/format";
 import { mapOf } from "@companion/core/match/labels";
 import type { Position, Round } from "@companion/core/match/match";
-import { hasScale, onMinimap } from "@companion/core/match/minimap";
+import {
+  frameAround,
+  hasScale,
+  inFrame,
+  onMinimap,
+} from "@companion/core/match/minimap";
 import { colors } from "@companion/ui/colors";
 import Card from "@/components/Card";
 import Picture from "@/components/Picture";
@@ -24,9 +29,21 @@ export default function KillMap({ round }: { round: Round }): ReactElement {
   if (!hasScale(map))
     return <Footnote>The catalog has no minimap for this map.</Footnote>;
 
+  const frame = frameAround(
+    [
+      round.plant?.position ?? null,
+      ...round.kills.flatMap((kill) => [
+        kill.killerPosition,
+        kill.victimPosition,
+      ]),
+    ].flatMap((position) => onMinimap(map, position) ?? []),
+  );
+  const corner = inFrame(frame, { across: 0, down: 0 });
   const place = (position: Position | null): Position | null => {
     const point = onMinimap(map, position);
-    return point && { x: point.across * SIZE, y: point.down * SIZE };
+    if (!point) return null;
+    const { across, down } = inFrame(frame, point);
+    return { x: across * SIZE, y: down * SIZE };
   };
   const spike = place(round.plant?.position ?? null);
   const deaths = round.kills.flatMap((kill, index) => {
@@ -45,9 +62,18 @@ export default function KillMap({ round }: { round: Round }): ReactElement {
         accessible
         role="img"
         aria-label={`Minimap of ${map.name} with ${plural(deaths.length, "death")}`}
+        className="overflow-hidden"
         style={{ aspectRatio: 1 }}
       >
-        <View className="absolute inset-0 opacity-70">
+        <View
+          className="absolute opacity-70"
+          style={{
+            left: `${100 * corner.across}%`,
+            top: `${100 * corner.down}%`,
+            width: `${100 / frame.size}%`,
+            height: `${100 / frame.size}%`,
+          }}
+        >
           <Picture url={map.minimap} placeholder="map-outline" />
         </View>
         <View className="absolute inset-0">

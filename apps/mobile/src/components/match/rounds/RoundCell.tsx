@@ -22,7 +22,7 @@ const ICONS: Record<RoundEnding, IconName> = {
   other: "flag-outline",
 };
 
-/** High if won and low if lost, with how it ended and a dot for each kill. */
+/** High if won and low if lost, with its side, how it ended and a dot for each kill. */
 export default function RoundCell({
   line: { number, won, side, round, kills },
   isCurrent,
@@ -49,9 +49,18 @@ export default function RoundCell({
       onPress={onPress}
       className={`min-w-11 items-center gap-1 border py-1 ${isCurrent ? "border-accent-ink bg-accent-wash" : "border-transparent"}`}
     >
-      <Text size="caption" tone={isCurrent ? "ink" : "muted"}>
-        {number}
-      </Text>
+      <View className="flex-row items-center gap-0.5">
+        {side && (
+          <Icon
+            name={side === "attack" ? "sword" : "shield-outline"}
+            tone="muted"
+            size={12}
+          />
+        )}
+        <Text size="caption" tone={isCurrent ? "ink" : "muted"}>
+          {number}
+        </Text>
+      </View>
       <View>
         <Svg width={34} height={58}>
           <Rect y={top} width={34} height={32} fill={TONE_WASHES[tone]} />
