@@ -6,7 +6,7 @@ import { version } from "./package.json";
 require("tsx/cjs");
 const { colors } = require("@companion/ui/colors");
 
-const appId = process.env.APP_ID ?? "com.example.companiontracker";
+const appId = process.env.APP_ID || "com.example.companiontracker";
 
 export default {
   name: "Companion Tracker",
@@ -29,15 +29,10 @@ export default {
       monochromeImage: "./assets/mark.png",
       backgroundColor: colors.background,
     },
-    // Libraries ask for these, and the app uses none of them.
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-    ],
   },
   web: { output: "single", favicon: "./assets/icon.png" },
   plugins: [
+    "./plugins/with-least-access.js",
     "expo-router",
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -1,0 +1,18 @@
+require("tsx/cjs");
+const { colors } = require("@companion/ui/colors");
+
+module.exports = (config) => ({
+  type: "watch",
+  name: "Watch",
+  displayName: config.name,
+  bundleIdentifier: ".watch",
+  deploymentTarget: "10.0",
+  icon: "../../assets/icon.png",
+  colors: { $accent: colors["accent-ink"] },
+  frameworks: ["WatchConnectivity", "WidgetKit"],
+  entitlements: {
+    "com.apple.security.application-groups": [
+      `group.${config.ios.bundleIdentifier}`,
+    ],
+  },
+});
