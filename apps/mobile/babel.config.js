@@ -1,5 +1,5 @@
-// Metro finds the preset by itself; Jest's iOS and Android presets do not.
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: ["babel-preset-expo"] };
+module.exports = {
+  // Metro finds the preset by itself; Jest's iOS and Android presets do not.
+  presets: ["babel-preset-expo"],
+  env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
 };

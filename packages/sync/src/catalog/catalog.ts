@@ -17,6 +17,9 @@ export class Catalog {
   /** Ids that were looked up and not found, and whether that led to a check yet. */
   readonly #unknown = new Map<string, boolean>();
 
+  /** Where files cannot be read back, downloading again would never end. */
+  #timesVoided = 0;
+
   constructor(private readonly sync: Sync) {}
 
   /** Null while there is no catalog. */
@@ -54,6 +57,10 @@ export class Catalog {
     return waiting.length > 0;
   }
 
+  get isBeyondRepair(): boolean {
+    return this.#timesVoided > 1;
+  }
+
   /** The old edition stays in use until every part of the new one is written. */
   async install(edition: string, parts: CatalogParts): Promise<void> {
     const { files } = this.sync.ports;
@@ -88,9 +95,11 @@ export class Catalog {
       return JSON.parse((await this.sync.ports.files.getItem(file)) ?? "");
     } catch {
       this.#parts.delete(file);
-      await this.sync.records.update(editionRecord, (current) =>
-        current === edition ? null : current,
-      );
+      await this.sync.records.update(editionRecord, (current) => {
+        if (current !== edition) return current;
+        this.#timesVoided++;
+        return null;
+      });
       return null;
     }
   }

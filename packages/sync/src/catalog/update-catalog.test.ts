@@ -126,3 +126,12 @@ test("a damaged catalog file is downloaded again", async () => {
   await updateCatalog(phone.sync);
   assert.equal(await nameOf(phone), SKIN.name);
 });
+
+test("files that can never be read back are not downloaded for ever", async () => {
+  const phone = await withCatalog();
+  phone.files.getItem = () => Promise.reject(new Error("unreadable"));
+  await nameOf(phone);
+  await updateCatalog(phone.sync);
+  await nameOf(phone);
+  await assert.rejects(updateCatalog(phone.sync), { kind: "storage" });
+});

@@ -34,6 +34,7 @@ async function update(
     const language = await catalogLanguage(sync);
     const edition = `${PARTS_FORMAT}-${manifestId}-${language}`;
     if (edition === (await sync.records.read(editionRecord))) return;
+    if (sync.catalog.isBeyondRepair) throw new Failure("storage");
     onProgress(0);
     const parts = await downloadCatalog(
       catalogSource(sync),

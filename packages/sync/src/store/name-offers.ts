@@ -65,6 +65,9 @@ export async function nameOffers(
       ? store
       : await describeOffers(sync, store, store);
 
+  for (const id of idsIn(store))
+    if (!names.items[id]) sync.catalog.noteUnknown(id);
+
   const language = await catalogLanguage(sync);
   const fetched = await Promise.all(
     skinIdsIn(store)

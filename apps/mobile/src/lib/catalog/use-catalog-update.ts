@@ -1,3 +1,5 @@
+import { useCallback } from "react";
+
 import { useQuery } from "@tanstack/react-query";
 import { create } from "zustand";
 
@@ -8,8 +10,8 @@ import { useSync } from "@/lib/runtime/use-runtime";
 /** From 0 to 1 while the catalog downloads, else null. */
 export const useCatalogProgress = create<number | null>(() => null);
 
-/** Pass `enabled` to keep the catalog current; without it this only looks on. */
-export function useCatalogUpdate(enabled = false): {
+/** `retry` downloads the catalog if that is due, and costs nothing otherwise. */
+export function useCatalogUpdate(): {
   failure: Failure | null;
   retry(): void;
 } {
@@ -22,10 +24,10 @@ export function useCatalogUpdate(enabled = false): {
       ).finally(() => useCatalogProgress.setState(null, true));
       return null;
     },
-    enabled,
+    enabled: false,
   });
   return {
     failure: error && toFailure(error),
-    retry: () => void refetch({ cancelRefetch: false }),
+    retry: useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
   };
 }

@@ -15,7 +15,7 @@ import { useSync } from "@/lib/runtime/use-runtime";
 import { useSettings } from "@/lib/settings/use-settings";
 
 import { storeQuery } from "./store-query";
-import { useStore } from "./use-store";
+import { useStore, useStoreRequest } from "./use-store";
 
 /** Riot can serve the old store for a moment after the reset. */
 const ASK_AGAIN_AFTER = 15 * SECOND;
@@ -45,19 +45,19 @@ export function useStoreUpkeep(): void {
   const fetchedAt = useStore()?.fetchedAt;
   const edition = useRecord(editionRecord);
   const [{ language }] = useSettings();
-  const enabled = fetchedAt !== undefined;
+  const { failure } = useStoreRequest();
+  const hasStore = fetchedAt !== undefined;
 
-  const named = useQuery({
+  const { dataUpdatedAt: namedAt } = useQuery({
     queryKey: ["offer-names", id, fetchedAt, edition],
     queryFn: async () => (await nameOffers(sync, id))?.fetchedAt ?? null,
-    enabled: enabled && edition !== undefined,
+    enabled: (hasStore || !!failure) && edition !== undefined,
   });
   // The four cards' names come first, and the whole catalog only after them.
-  const { retry: updateCatalog } = useCatalogUpdate(named.isFetched);
+  const { retry: updateCatalog } = useCatalogUpdate();
   useEffect(() => {
-    if (named.isFetched) updateCatalog();
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- a new language needs its catalog
-  }, [language]);
+    if (namedAt > 0) updateCatalog();
+  }, [namedAt, language, updateCatalog]);
 
   useQuery({
     queryKey: ["belongings", id, fetchedAt],
@@ -68,6 +68,6 @@ export function useStoreUpkeep(): void {
           refreshOwned(sync, id),
         ])
       ).length,
-    enabled,
+    enabled: hasStore,
   });
 }
