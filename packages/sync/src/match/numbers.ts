@@ -1,5 +1,4 @@
 import * as v from "valibot";
-import { decode } from "vlq";
 
 import type { Position } from "@companion/core/match/match";
 
@@ -13,21 +12,33 @@ export function positionNumbers(position: Position | null): number[] {
   return position ? [1, position.x, position.y] : [0];
 }
 
-/** Reads numbers back in the order written. Past the end it gives zeros. */
+const DIGITS = new Uint8Array(128);
+[..."ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/"].forEach(
+  (letter, digit) => (DIGITS[letter.charCodeAt(0)] = digit),
+);
+
+/**
+ * Reads numbers back in the order written. Past the end it gives zeros. It does
+ * not use vlq's `decode`, which took a third of the time to open a match.
+ */
 export class NumberReader {
-  private readonly numbers: number[];
   private index = 0;
 
-  constructor(text: string) {
-    this.numbers = decode(text);
-  }
+  constructor(private readonly text: string) {}
 
   get hasMore(): boolean {
-    return this.index < this.numbers.length;
+    return this.index < this.text.length;
   }
 
+  /** A digit holds five bits, and a sixth if more follow. The lowest bit is the sign. */
   next(): number {
-    return this.numbers[this.index++] ?? 0;
+    let bits = 0;
+    for (let shift = 0; this.index < this.text.length; shift += 5) {
+      const digit = DIGITS[this.text.charCodeAt(this.index++)] ?? 0;
+      bits |= (digit & 31) << shift;
+      if (digit < 32) break;
+    }
+    return bits & 1 ? -(bits >>> 1) : bits >>> 1;
   }
 
   nextOrNull(): number | null {
@@ -36,9 +47,9 @@ export class NumberReader {
   }
 
   list(length: number): number[] {
-    const start = this.index;
-    this.index += Math.max(0, length);
-    return this.numbers.slice(start, this.index);
+    const numbers: number[] = [];
+    while (numbers.length < length && this.hasMore) numbers.push(this.next());
+    return numbers;
   }
 
   position(): Position | null {
