@@ -37,14 +37,17 @@ export default function MatchTabs(): ReactElement {
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={{ flexGrow: 1 }}
         >
-          <View role="tablist" className="grow flex-row justify-between px-4.5">
+          <View
+            role="tablist"
+            className={`grow flex-row justify-between ${isTight ? "px-2" : "px-4"}`}
+          >
             {tabsOf(match).map((tab) => (
               <Touchable
                 key={tab}
                 role="tab"
                 aria-selected={tab === current}
                 onPress={() => setCurrent(tab)}
-                className="min-w-11 items-center justify-center px-0.5"
+                className="min-w-11 items-center justify-center px-1"
               >
                 <View
                   className={`border-b-2 py-1 ${tab === current ? "border-accent-ink" : "border-transparent"}`}

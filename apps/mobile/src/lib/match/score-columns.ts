@@ -15,7 +15,7 @@ const column = (
   text: ScoreColumn["text"],
 ): ScoreColumn => ({ label, width, text });
 
-const KDA = column("K/D/A", 70, ({ totals }) => kdaText(totals));
+const KDA = column("K/D/A", 72, ({ totals }) => kdaText(totals));
 const KD = column("K/D", 44, ({ kd }) => formatNumber(kd, 2));
 const HEADSHOTS = column("HS", 42, (line) => formatPercent(line.headshotRate));
 
@@ -24,7 +24,7 @@ const COLUMNS: Record<MatchKind, ScoreColumn[]> = {
     column("ACS", 32, ({ acs }) => formatNumber(acs)),
     KDA,
     column("ADR", 36, ({ adr }) => formatNumber(adr)),
-    column("KAST", 44, ({ kast }) => formatPercent(kast)),
+    column("KAST", 47, ({ kast }) => formatPercent(kast)),
     HEADSHOTS,
     column("FK", 28, ({ firstKills }) => formatNumber(firstKills)),
   ],

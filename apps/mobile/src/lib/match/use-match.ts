@@ -1,7 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { MatchDetail } from "@companion/core/match/match";
-import { unnamedPlayers } from "@companion/core/match/names";
 import { matchRecord } from "@companion/sync/match/records";
 import { namePlayers } from "@companion/sync/matches/names";
 import { openMatch } from "@companion/sync/matches/open-match";
@@ -24,7 +23,7 @@ export function useMatch(matchId: string): UseQueryResult<MatchDetail> {
   useQuery({
     queryKey: ["match-names", accountId, id],
     queryFn: () => namePlayers(sync, accountId, [id]).then(() => null),
-    enabled: query.data ? unnamedPlayers(query.data).length > 0 : false,
+    enabled: query.data?.players.some(({ name }) => name === null) ?? false,
   });
   return query;
 }
