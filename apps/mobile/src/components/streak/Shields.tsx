@@ -14,7 +14,7 @@ export default function Shields({ streak }: { streak: Streak }): ReactElement {
   return (
     <Row
       title={plural(streak.shields, "shield")}
-      detail={`Each covers a missed day. ${next}`}
+      detail={`Each covers a missed day.\n${next}`}
       trailing={
         <View className="flex-row">
           {Array.from({ length: MOST_SHIELDS }, (_, index) =>
