@@ -34,6 +34,10 @@ export function sharedDate(resetsAt: number): string {
   return new Date(start).toISOString().slice(0, 10);
 }
 
+export function sharedStart({ date }: SharedStore): number {
+  return Date.parse(date);
+}
+
 /** `knownReset` is any reset that Riot has named, else midnight UTC is taken. */
 export function isTodaysStore(
   { date }: SharedStore,
