@@ -13,6 +13,7 @@ import {
 } from "../accounts/accounts";
 import { removeAccount } from "../accounts/remove-account";
 import { TestPhone } from "../demo/test-phone";
+import { liveActivityRecord } from "../glance/records";
 import { readMatch } from "../match/saved-match";
 import { matchRows } from "../matches/records";
 import { settingsRecord } from "../settings";
@@ -146,6 +147,7 @@ test("an import adds to wishes, markets, the streak and settings, and undoes no 
     language: "de-DE",
     hideMarketCards: true,
   });
+  await old.sync.records.write(liveActivityRecord, false);
   const phone = await newPhone();
   const { records } = phone.sync;
   const id = await phone.signIn();
@@ -162,6 +164,7 @@ test("an import adds to wishes, markets, the streak and settings, and undoes no 
   assert.equal((await records.read(wishlistRecord(id))).length, 2);
   assert.deepEqual(await records.read(marketsRecord(id)), [market]);
   assert.equal((await records.read(streakRecord)).count, 6);
+  assert.equal(await records.read(liveActivityRecord), false);
   assert.deepEqual(await records.read(settingsRecord), {
     language: "ja-JP",
     hideMarketCards: true,

@@ -35,7 +35,15 @@ export function recordPart<T>(
   };
 }
 
-/** A choice made on this phone stands. The backup fills in those left at their default. */
+/** A choice made on this phone stands. The backup fills in one left at its default. */
+export function settingPart<T>(ref: RecordRef<T>): Part<T> {
+  return recordPart(
+    () => ref,
+    (saved, incoming) => (saved === ref.format.empty ? incoming : saved),
+  );
+}
+
+/** Like `settingPart`, for each field of a record on its own. */
 export function settingsPart<T extends object>(ref: RecordRef<T>): Part<T> {
   return recordPart(
     () => ref,

@@ -4,6 +4,7 @@ import { AccountSchema, type Account } from "@companion/core/account";
 import { mergeStreaks } from "@companion/core/streak/merge";
 
 import { putAccount, readAccount } from "../accounts/accounts";
+import { liveActivityRecord } from "../glance/records";
 import { PackedMatchSchema, type PackedMatch } from "../match/packed-match";
 import { matchRecord } from "../match/records";
 import {
@@ -18,7 +19,13 @@ import { marketsRecord, storeHistory } from "../store/records";
 import { streakRecord } from "../streak/records";
 import { wishlistRecord } from "../wishlist/wishlist";
 import { mergeMarkets, mergeSnapshots, mergeWishes } from "./merge";
-import { recordPart, seriesPart, settingsPart, type Part } from "./part";
+import {
+  recordPart,
+  seriesPart,
+  settingPart,
+  settingsPart,
+  type Part,
+} from "./part";
 
 const account: Part<Omit<Account, "id" | "signedOutAt">> = {
   schema: v.omit(AccountSchema, ["id", "signedOutAt"]),
@@ -68,6 +75,7 @@ export const ACCOUNT_PARTS = {
 export const INSTALL_PARTS = {
   streak: recordPart(() => streakRecord, mergeStreaks),
   settings: settingsPart(settingsRecord),
+  liveActivity: settingPart(liveActivityRecord),
 };
 
 export type PartName = keyof typeof ACCOUNT_PARTS | keyof typeof INSTALL_PARTS;

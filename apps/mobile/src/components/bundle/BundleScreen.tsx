@@ -20,6 +20,10 @@ export default function BundleScreen(): ReactElement {
   const store = useStore();
   const { failure, refresh } = useStoreRequest();
   const bundle = store?.bundles.find((other) => other.id === id);
+  // Riot's own order can put sprays and cards ahead of the skins.
+  const dearestFirst = [...(bundle?.items ?? [])].sort(
+    (a, b) => b.basePrice - a.basePrice,
+  );
 
   return (
     <Screen title="Bundle" onRefresh={refresh}>
@@ -47,7 +51,7 @@ export default function BundleScreen(): ReactElement {
             note="Prices in the bundle"
           >
             <Grid>
-              {bundle.items.map((offer, index) => (
+              {dearestFirst.map((offer, index) => (
                 <BundleItemCard
                   key={index}
                   offer={offer}

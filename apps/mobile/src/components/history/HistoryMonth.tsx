@@ -20,8 +20,11 @@ export default function HistoryMonth({
 }: {
   span: HistorySpan;
 }): ReactElement {
-  const [day, setDay] = useState(span.lastDay);
-  const [month, setMonth] = useState(monthOf(span.lastDay));
+  // Until the player picks, the calendar follows the newest store.
+  const [pickedDay, setDay] = useState<string>();
+  const [pickedMonth, setMonth] = useState<string>();
+  const day = pickedDay ?? span.lastDay;
+  const month = pickedMonth ?? monthOf(day);
   const { data, error, refetch } = useHistoryMonth(month);
   const isNarrow = useWindowDimensions().width < NARROW;
 
