@@ -11,3 +11,9 @@ jest.mock("react-native-view-shot", () => ({
     return isIos ? "/tmp/capture.png" : file.uri;
   }),
 }));
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+
+require("./native").fileSystem.File.prototype.copy ??= async function (target) {
+  target.write(await this.text());
+};

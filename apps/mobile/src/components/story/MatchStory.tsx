@@ -81,7 +81,12 @@ export default function MatchStory({
           }}
         />
       )}
-      <StoryTeam lines={lines} seat={player.seat} names={names} />
+      <StoryTeam
+        lines={lines}
+        seat={player.seat}
+        most={hasRounds ? 5 : 8}
+        names={names}
+      />
     </StoryFrame>
   );
 }

@@ -17,8 +17,6 @@ import StoryPanel from "./StoryPanel";
 import StoryPicture from "./StoryPicture";
 import StoryText from "./StoryText";
 
-const MOST_LINES = 5;
-
 function noteOf({ acs, place }: ScoreLine): string {
   if (place !== null) return ordinal(place);
   return acs === null ? "" : `${formatNumber(acs)} ACS`;
@@ -28,15 +26,21 @@ function noteOf({ acs, place }: ScoreLine): string {
 export default function StoryTeam({
   lines,
   seat,
+  most,
   names,
 }: {
   lines: ScoreLine[];
   seat: Seat;
+  /** How many lines there is room for. The player's is always among them. */
+  most: number;
   names: Names;
 }): ReactElement {
+  const others = lines.filter(({ player }) => player.seat !== seat);
+  const leftOut = others.slice(most - 1);
+  const shown = lines.filter((line) => !leftOut.includes(line));
   return (
     <StoryPanel padding={0}>
-      {lines.slice(0, MOST_LINES).map((line) => (
+      {shown.map((line) => (
         <StoryBox
           key={line.player.seat}
           height={32}

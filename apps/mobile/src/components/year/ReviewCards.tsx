@@ -19,10 +19,26 @@ export default function ReviewCards({
 }): ReactElement {
   const [index, setIndex] = useState(0);
   const cards = [
-    { name: "store", story: <RecapCard year={year} recap={recap} /> },
-    { name: "rank", story: <JourneyCard year={year} journey={journey} /> },
-    { name: "rarest", story: <RarestCard year={year} recap={recap} /> },
-    { name: "best-deal", story: <DealCard year={year} deal={deal} /> },
+    {
+      name: "store",
+      data: recap,
+      story: <RecapCard year={year} recap={recap} />,
+    },
+    {
+      name: "rank",
+      data: journey,
+      story: <JourneyCard year={year} journey={journey} />,
+    },
+    {
+      name: "rarest",
+      data: recap,
+      story: <RarestCard year={year} recap={recap} />,
+    },
+    {
+      name: "best-deal",
+      data: deal,
+      story: <DealCard year={year} deal={deal} />,
+    },
   ];
   const card = cards[index];
   return (
@@ -30,7 +46,13 @@ export default function ReviewCards({
       title="Year in Review"
       scrolls={false}
       footer={
-        card && <ShareButton name={`${year}-${card.name}`} story={card.story} />
+        card && (
+          <ShareButton
+            name={`${year}-${card.name}`}
+            story={card.story}
+            disabled={!card.data}
+          />
+        )
       }
     >
       <StoryRoom>
