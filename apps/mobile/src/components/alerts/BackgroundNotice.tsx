@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
+
+import Notice from "@/components/Notice";
+import { useBackgroundTask } from "@/lib/alerts/use-background-task";
+import { openSystemSettings } from "@/lib/alerts/use-permission";
+
+const ADVICE =
+  Platform.OS === "android"
+    ? "Set this app's battery use to Unrestricted, and do not force-stop it."
+    : "Turn on Background App Refresh, turn off Low Power Mode, and do not swipe the app away.";
+
+export default function BackgroundNotice(): ReactElement | null {
+  if (!useBackgroundTask().isOff) return null;
+  return (
+    <Notice
+      icon="battery-alert-variant-outline"
+      text={`The phone is not running background checks. ${ADVICE}`}
+      action={{ label: "Open system settings", onPress: openSystemSettings }}
+    />
+  );
+}

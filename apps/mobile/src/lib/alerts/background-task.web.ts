@@ -1,0 +1,3 @@
+export async function registerTask(): Promise<boolean> {
+  return false;
+}
