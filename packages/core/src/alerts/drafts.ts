@@ -155,6 +155,6 @@ export function draftAlerts(facts: AlertFacts): Draft[] {
     .map((content) => ({
       ...content,
       accountId: account.id,
-      body: content.body + (namesAccount ? ` · ${accountName(account)}` : ""),
+      body: content.body + (namesAccount ? `\n${accountName(account)}` : ""),
     }));
 }

@@ -5,7 +5,7 @@ import type { KeptMarket } from "../market/market";
 import { rotationStart } from "../store/rotation";
 import { countSightings } from "../store/sightings";
 import type { Snapshot } from "../store/storefront";
-import { DAY, formatTimeLeft } from "../time";
+import { DAY, formatTimeLeft, HOUR } from "../time";
 import {
   skinsOnOffer,
   type NamedStorefront,
@@ -92,7 +92,10 @@ const PLACES: Record<OfferPlace, string> = {
 
 /** "In store · 7 h left · 1,775 VP". */
 export function describeOffer(offer: SkinOffer, now: number): string {
-  const left = formatTimeLeft(offer.endsAt - now);
+  const ms = offer.endsAt - now;
+  // One unit is enough until the end is near.
+  const unit = ms >= 2 * DAY ? DAY : ms >= 2 * HOUR ? HOUR : 1;
+  const left = formatTimeLeft(ms - (ms % unit));
   const parts = [PLACES[offer.place], `${left} left`, formatVP(offer.costVP)];
   return parts.map((part) => part.replaceAll(" ", "\u00a0")).join("\u00a0· ");
 }

@@ -7,7 +7,6 @@ import EmptyState from "@/components/EmptyState";
 import Field from "@/components/Field";
 import Loading from "@/components/Loading";
 import Screen from "@/components/Screen";
-import { useCatalogUpdate } from "@/lib/catalog/use-catalog-update";
 import { useSkinSearch } from "@/lib/search/use-skin-search";
 
 import SearchFilters from "./SearchFilters";
@@ -17,8 +16,6 @@ export default function SearchScreen(): ReactElement {
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState(NO_FILTER);
   const search = useSkinSearch(query, filter);
-  // The catalog usually follows the first store, which may not have come.
-  useCatalogUpdate(search === null);
 
   return (
     <Screen title="Skin Search" scrolls={false}>

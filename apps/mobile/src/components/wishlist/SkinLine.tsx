@@ -25,7 +25,7 @@ export default function SkinLine({
   children: ReactNode;
 }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const artWidth = width / fontScale < 360 ? 64 : 96;
+  const artWidth = width / fontScale < 360 ? 60 : 88;
   return (
     <View
       className={`bg-card flex-row items-center border ${isMarked ? "border-accent-ink" : "border-border"}`}
