@@ -105,16 +105,18 @@ export function reviseAlerts(
     : revised.filter((alert) => alert !== null);
 }
 
+/** Gives the chosen alerts this stage, and the times that they carry. */
 export function withStage(
   alerts: Alert[],
   chosen: Alert[],
   stage: Alert["stage"],
 ): Alert[] {
   if (chosen.length === 0) return alerts;
-  const ids = new Set(chosen.map(({ id }) => id));
-  return alerts.map((alert) =>
-    ids.has(alert.id) ? { ...alert, stage } : alert,
-  );
+  const times = new Map(chosen.map(({ id, at }) => [id, at]));
+  return alerts.map((alert) => {
+    const at = times.get(alert.id);
+    return at === undefined ? alert : { ...alert, at, stage };
+  });
 }
 
 /** Whether the system should be holding a notification for it. */

@@ -91,7 +91,11 @@ export class Outbox {
       const fitting = later
         .filter((alert) => !isHeld(alert))
         .slice(0, Math.max(0, MOST_PENDING - pending.size));
-      await this.#send(ledger, [...due, ...later.filter(isHeld), ...fitting]);
+      await this.#send(ledger, [
+        ...due.map((alert) => ({ ...alert, at: drafts.now })),
+        ...later.filter(isHeld),
+        ...fitting,
+      ]);
     });
   }
 

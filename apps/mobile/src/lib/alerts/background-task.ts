@@ -1,4 +1,10 @@
-import * as BackgroundTask from "expo-background-task";
+import {
+  BackgroundTaskResult,
+  BackgroundTaskStatus,
+  getStatusAsync,
+  registerTaskAsync,
+  unregisterTaskAsync,
+} from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
 import { readAccounts } from "@companion/sync/accounts/accounts";
@@ -18,20 +24,20 @@ async function runTask(): Promise<boolean> {
   const succeeded = await checkInBackground(sync);
   await waitAtMost(sync.ports.clock, GLANCE_LIMIT, publishGlance(sync));
   if (succeeded && (await readAccounts(sync)).length === 0)
-    await BackgroundTask.unregisterTaskAsync(TASK_NAME);
+    await unregisterTaskAsync(TASK_NAME);
   return succeeded;
 }
 
 defineTask(TASK_NAME, async () => {
-  const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
+  const { Success, Failed } = BackgroundTaskResult;
   return (await runTask().catch(() => false)) ? Success : Failed;
 });
 
 /** Resolves with whether the system will run it. */
 export async function registerTask(): Promise<boolean> {
-  const status = await BackgroundTask.getStatusAsync();
-  if (status !== BackgroundTask.BackgroundTaskStatus.Available) return false;
-  await BackgroundTask.registerTaskAsync(TASK_NAME, {
+  const status = await getStatusAsync();
+  if (status !== BackgroundTaskStatus.Available) return false;
+  await registerTaskAsync(TASK_NAME, {
     minimumInterval: EVERY_MINUTES,
   });
   return true;

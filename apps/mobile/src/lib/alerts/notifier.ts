@@ -1,6 +1,18 @@
 import { Platform } from "react-native";
 
-import * as Notifications from "expo-notifications";
+// By name: a namespace import would load the module before the first screen.
+import {
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  type NotificationPermissionsStatus,
+} from "expo-notifications";
 
 import { ALERT_KINDS, KIND_LABELS } from "@companion/core/alerts/alert";
 import { SECOND } from "@companion/core/time";
@@ -18,9 +30,9 @@ const SOONEST = 3 * SECOND;
 /** Creating a channel again changes nothing that the player has set on it. */
 async function createChannels(): Promise<void> {
   if (Platform.OS !== "android") return;
-  const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+  const { HIGH, DEFAULT } = AndroidImportance;
   for (const kind of ALERT_KINDS) {
-    await Notifications.setNotificationChannelAsync(kind, {
+    await setNotificationChannelAsync(kind, {
       name: KIND_LABELS[kind].name,
       description: KIND_LABELS[kind].about,
       importance: kind === "wish" || kind === "lastCall" ? HIGH : DEFAULT,
@@ -32,7 +44,7 @@ async function createChannels(): Promise<void> {
 function permissionOf({
   granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+}: NotificationPermissionsStatus): NotificationPermission {
   if (granted) return "granted";
   return canAskAgain ? "undetermined" : "denied";
 }
@@ -40,7 +52,7 @@ function permissionOf({
 export async function requestPermission(): Promise<NotificationPermission> {
   // Android 13 shows no prompt to an app that has no channel.
   await createChannels();
-  return permissionOf(await Notifications.requestPermissionsAsync());
+  return permissionOf(await requestPermissionsAsync());
 }
 
 /** Touches no native module until its first call. */
@@ -52,7 +64,7 @@ export function createNotifier(): Notifier {
       if (!hasChannels) await createChannels();
       hasChannels = true;
       const date = Math.max(at, Date.now() + SOONEST);
-      const identifier = await Notifications.scheduleNotificationAsync({
+      const identifier = await scheduleNotificationAsync({
         identifier: id,
         content: {
           title,
@@ -63,24 +75,23 @@ export function createNotifier(): Notifier {
           interruptionLevel: isSilent ? "passive" : "active",
         },
         trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          type: SchedulableTriggerInputTypes.DATE,
           date,
           channelId: kind,
         },
       });
       // Android drops, with no error, one whose time passed on the way there.
-      if (Date.now() >= date)
+      if (Platform.OS === "android" && Date.now() >= date)
         throw new Error("The notification came too late.");
       return identifier;
     },
     async cancel(id) {
-      await Notifications.cancelScheduledNotificationAsync(id);
-      await Notifications.dismissNotificationAsync(id);
+      await cancelScheduledNotificationAsync(id);
+      await dismissNotificationAsync(id);
     },
-    permission: async () =>
-      permissionOf(await Notifications.getPermissionsAsync()),
+    permission: async () => permissionOf(await getPermissionsAsync()),
     pending: async () =>
-      (await Notifications.getAllScheduledNotificationsAsync()).map(
+      (await getAllScheduledNotificationsAsync()).map(
         ({ identifier }) => identifier,
       ),
   };

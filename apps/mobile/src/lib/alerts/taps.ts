@@ -1,4 +1,10 @@
-import * as Notifications from "expo-notifications";
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  setNotificationHandler,
+  type NotificationResponse,
+} from "expo-notifications";
 import * as v from "valibot";
 
 import { ID_PREFIX } from "@companion/core/alerts/ledger";
@@ -15,7 +21,7 @@ export function listenForTaps(
   onTap: (target: AlertTarget) => void,
 ): () => void {
   // The open app docks an alert itself, so the system only lists it.
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     async handleNotification({ request }) {
       const isTest = !request.identifier.startsWith(ID_PREFIX);
       return {
@@ -27,15 +33,14 @@ export function listenForTaps(
     },
   });
 
-  const take = (response: Notifications.NotificationResponse | null): void => {
+  const take = (response: NotificationResponse | null): void => {
     if (!response) return;
-    Notifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     const { identifier, content } = response.notification.request;
     const data = v.safeParse(DataSchema, content.data);
     if (data.success) onTap({ id: identifier, ...data.output });
   };
-  take(Notifications.getLastNotificationResponse());
-  const subscription =
-    Notifications.addNotificationResponseReceivedListener(take);
+  take(getLastNotificationResponse());
+  const subscription = addNotificationResponseReceivedListener(take);
   return () => subscription.remove();
 }
