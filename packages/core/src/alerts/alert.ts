@@ -66,8 +66,9 @@ export interface Draft extends Omit<Alert, "id" | "isSeen" | "stage"> {
 
 const BADGED: AlertKind[] = ["wish", "lastCall", "signIn"];
 
-/** Whether it counts on the Wishlist tab's badge. */
+/** Whether it counts on the Wishlist tab's badge. A last call that is over does not. */
 export function isUnseen(alert: Alert, now: number): boolean {
+  if (alert.kind === "lastCall" && alert.endsAt <= now) return false;
   return BADGED.includes(alert.kind) && !alert.isSeen && alert.at <= now;
 }
 

@@ -183,6 +183,20 @@ test("without permission an alert is listed in the app, and is not sent late", a
   );
 });
 
+test("an offer missed in the app stays on the badge, but its last call does not", async () => {
+  const { user, phone } = await wishedAndReset();
+  phone.notifier.granted = "denied";
+  await user.check();
+  const badged = async () =>
+    (await readAlerts(phone.sync))
+      .filter((alert) => isUnseen(alert, phone.sync.now()))
+      .map(({ kind }) => kind);
+  user.pass(23 * HOUR);
+  assert.deepEqual(await badged(), ["wish", "lastCall"]);
+  user.pass(HOUR);
+  assert.deepEqual(await badged(), ["wish"]);
+});
+
 test("a notification that the system refuses fails the check, and is retried", async () => {
   const { user, phone } = await wishedAndReset();
   phone.notifier.beforeCall = (call) => call === "schedule" && fail();

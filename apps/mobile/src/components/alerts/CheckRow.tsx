@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { router } from "expo-router";
+
 import { accountName } from "@companion/core/account";
 import {
   describeCheck,
@@ -8,6 +10,7 @@ import {
   type AccountCheck,
 } from "@companion/core/alerts/health";
 import Card from "@/components/Card";
+import Chip from "@/components/Chip";
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 
@@ -36,6 +39,14 @@ export default function CheckRow({
             {problem}
           </Text>
         ) : null}
+        {check.account.signedOutAt !== null && (
+          <View className="flex-row">
+            <Chip
+              label="Sign in again"
+              onPress={() => router.push("/sign-in")}
+            />
+          </View>
+        )}
       </View>
     </Card>
   );

@@ -14,12 +14,14 @@ import Wash from "@/components/Wash";
 export default function SkinLine({
   skin,
   isMarked = false,
+  disabled,
   button,
   children,
 }: {
   skin: Item;
   /** Gives it a violet border and its tier's wash. */
   isMarked?: boolean;
+  disabled?: boolean;
   button: ReactNode;
   /** The lines below the name. */
   children: ReactNode;
@@ -32,6 +34,7 @@ export default function SkinLine({
     >
       {isMarked && <Wash color={tierColor(skin.tier?.rank).wash} sideways />}
       <Touchable
+        disabled={disabled}
         onPress={() => router.push(`/skin/${skin.id}`)}
         className="flex-1 flex-row items-center gap-2 py-3 pl-3.5"
       >

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import Swipeable, {
@@ -21,19 +21,23 @@ export default function SwipeToRemove({
 }: {
   /** Resolves with whether it was removed. If not, the row slides back. */
   onRemove(): Promise<boolean>;
-  children: ReactNode;
+  /** A browser ends a swipe with a click, which the row must then ignore. */
+  children(isSwiping: boolean): ReactNode;
 }): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
       ref={swipeable}
       rightThreshold={FAR_ENOUGH}
       renderRightActions={renderBin}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={async () => {
         if (!(await onRemove())) swipeable.current?.close();
       }}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

@@ -24,29 +24,34 @@ export default function WishRow({
   const note = describeWait(entry, now);
   return (
     <SwipeToRemove onRemove={() => remove(entry)}>
-      <SkinLine
-        skin={skin}
-        isMarked={offers.length > 0}
-        button={
-          <IconButton
-            icon="close"
-            tone="muted"
-            label={`Remove ${skin.name} from wishlist`}
-            onPress={() => void remove(entry)}
-          />
-        }
-      >
-        {offers.map((offer) => (
-          <Text key={offer.place} size="small" tone="accent-ink">
-            {describeOffer(offer, now)}
-          </Text>
-        ))}
-        {note ? (
-          <Text size="small" tone={isOwned ? "win" : "muted"}>
-            {note}
-          </Text>
-        ) : null}
-      </SkinLine>
+      {(isSwiping) => (
+        <SkinLine
+          disabled={isSwiping}
+          skin={skin}
+          isMarked={offers.length > 0}
+          button={
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={`Remove ${skin.name} from wishlist`}
+              onPress={() => {
+                if (!isSwiping) void remove(entry);
+              }}
+            />
+          }
+        >
+          {offers.map((offer) => (
+            <Text key={offer.place} size="small" tone="accent-ink">
+              {describeOffer(offer, now)}
+            </Text>
+          ))}
+          {note ? (
+            <Text size="small" tone={isOwned ? "win" : "muted"}>
+              {note}
+            </Text>
+          ) : null}
+        </SkinLine>
+      )}
     </SwipeToRemove>
   );
 }

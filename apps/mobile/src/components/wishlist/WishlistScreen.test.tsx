@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { ownedSkinsOf } from "@companion/stand-in/store/storefront";
 import { skinsOf } from "@companion/stand-in/world/skins";
 import { switchAccount } from "@companion/sync/accounts/accounts";
-import { setWished } from "@companion/sync/wishlist/wishlist";
+import { setWished, wishlistRecord } from "@companion/sync/wishlist/wishlist";
 
 async function press(name, role = "button") {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -71,13 +71,17 @@ test("with no catalog and no network, Search says why it is empty", async () => 
 });
 
 test("a removal can be undone, which puts the wish back in its place", async () => {
-  const { names } = await wishing((standIn) => skinsOf(standIn).slice(4, 7));
+  const { phone, names } = await wishing((standIn) =>
+    skinsOf(standIn).slice(4, 7),
+  );
   await launchApp("/wishlist");
-  const before = listed();
+  const ref = wishlistRecord(phone.standIn.player(0).puuid);
+  const before = appSync().records.peek(ref);
   await press(`Remove ${names[1]} from wishlist`);
-  expect(listed()).toEqual(before.filter((name) => name !== names[1]));
+  expect(listed()).toEqual([names[2], names[0]]);
   await press("Undo");
-  expect(listed()).toEqual(before);
+  expect(listed()).toContain(names[1]);
+  expect(appSync().records.peek(ref)).toEqual(before);
 });
 
 test("a removal that cannot be saved keeps the wish and says so", async () => {

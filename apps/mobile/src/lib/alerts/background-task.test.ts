@@ -83,7 +83,6 @@ test("a run ends within 25 seconds when Riot is slow, and the next one finishes"
   await jest.advanceTimersByTimeAsync(25 * SECOND);
   expect(results).toEqual([FAILED]);
   stop();
-  jest.clearAllTimers();
   killApp();
   expect(await runRegisteredTasks()).toEqual([SUCCESS]);
   expect(alerts()).toHaveLength(1);
@@ -124,7 +123,7 @@ test("removing the last account cancels everything, and the task retires", async
   await act(() => removeAccount(appSync(), accountId));
   await wait();
   expect(phone.notifier.scheduled.size).toBe(0);
-  await runRegisteredTasks();
+  await act(runRegisteredTasks);
   expect(system.registered.size).toBe(0);
 });
 
