@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
-import Notice from "@/components/Notice";
+import Button from "@/components/Button";
 import { useBackgroundTask } from "@/lib/alerts/use-background-task";
 import { openSystemSettings } from "@/lib/alerts/use-permission";
+
+import AdviceCard from "./AdviceCard";
 
 const ADVICE =
   Platform.OS === "android"
@@ -13,10 +15,16 @@ const ADVICE =
 export default function BackgroundNotice(): ReactElement | null {
   if (!useBackgroundTask().isOff) return null;
   return (
-    <Notice
+    <AdviceCard
       icon="battery-alert-variant-outline"
-      text={`The phone is not running background checks. ${ADVICE}`}
-      action={{ label: "Open system settings", onPress: openSystemSettings }}
-    />
+      title="The phone is not running background checks"
+      text={ADVICE}
+    >
+      <Button
+        variant="secondary"
+        label="Open system settings"
+        onPress={openSystemSettings}
+      />
+    </AdviceCard>
   );
 }

@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 
+import Button from "@/components/Button";
 import Notice from "@/components/Notice";
 import { usePermission } from "@/lib/alerts/use-permission";
 import { useRuntime } from "@/lib/runtime/use-runtime";
+
+import AdviceCard from "./AdviceCard";
 
 /** Says so when alerts cannot be notifications, and offers the way to change that. */
 export default function PermissionNotice(): ReactElement | null {
@@ -19,13 +22,15 @@ export default function PermissionNotice(): ReactElement | null {
   }
   if (!permission || permission === "granted") return null;
   return (
-    <Notice
+    <AdviceCard
       icon="bell-off-outline"
-      text="Without notifications, you see an alert only when you open the app."
-      action={{
-        label: permission === "denied" ? "Open system settings" : "Turn on",
-        onPress: turnOn,
-      }}
-    />
+      title="Allow notifications"
+      text="Without them, you see an alert only when you open the app."
+    >
+      <Button
+        label={permission === "denied" ? "Open system settings" : "Turn on"}
+        onPress={turnOn}
+      />
+    </AdviceCard>
   );
 }
