@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { DAY, MINUTE } from "@companion/core/time";
-import { setMatchCount } from "@companion/stand-in/matches/script";
+import { addMatch, setMatchCount } from "@companion/stand-in/matches/script";
 
 import { updateCatalog } from "../catalog/update-catalog";
 import { archivePhone } from "../demo/archive-phone";
@@ -55,4 +55,13 @@ test("a failed refresh keeps the saved rank", async () => {
     kind: "maintenance",
   });
   assert.equal((await phone.sync.records.read(rankRecord(id)))?.tier, 16);
+});
+
+test("a tier that was reached and lost again stays the peak", async () => {
+  const { phone, standIn, player, id, sync } = await archivePhone(0);
+  addMatch(standIn, player, { ending: "draw", rrEarned: 40 });
+  addMatch(standIn, player, { won: false, rrEarned: -20 });
+  await sync();
+  const { tier, peakTier } = await refreshRank(phone.sync, id);
+  assert.deepEqual({ tier, peakTier }, { tier: 16, peakTier: 17 });
 });

@@ -1,4 +1,5 @@
 import { actAt } from "@companion/core/catalog/catalog";
+import { PAGE_SIZE } from "@companion/core/matches/row";
 import { rankOf, type Rank } from "@companion/core/rank/rank";
 import { MINUTE } from "@companion/core/time";
 import { fetchSeasons, type Seasons } from "@companion/riot/matches/seasons";
@@ -6,6 +7,7 @@ import { fetchStandings } from "@companion/riot/matches/standings";
 
 import type { Sync } from "../sync";
 import { rankRecord } from "./records";
+import { readLatestRr } from "./rr";
 
 const FRESH_FOR = 15 * MINUTE;
 
@@ -30,7 +32,11 @@ export async function refreshRank(
     const { acts, active } = await fetchSeasons(game).catch(() =>
       seasonsInCatalog(sync),
     );
-    const rank = rankOf(standings, acts, active);
+    const current = rankOf(standings, acts, active);
+    // Riot's own records miss a tier that was reached and lost without a win there.
+    const seen = await readLatestRr(sync, accountId, PAGE_SIZE);
+    const tiers = [saved?.peakTier ?? 0, ...seen.map(({ tier }) => tier)];
+    const rank = { ...current, peakTier: Math.max(current.peakTier, ...tiers) };
     await sync.records.write(ref, { ...rank, fetchedAt: sync.now() });
     return rank;
   });
