@@ -18,7 +18,7 @@ import FilterSelect from "./FilterSelect";
 import MatchCard from "./MatchCard";
 import NoMatches from "./NoMatches";
 import RankCard from "./RankCard";
-import SyncStatus from "./SyncStatus";
+import SyncFailure from "./SyncFailure";
 import WaitingCard from "./WaitingCard";
 
 const NO_ENTRIES: ListEntry[] = [];
@@ -58,7 +58,7 @@ export default function MatchList(): ReactElement {
       ListHeaderComponent={
         <View className="gap-2.5">
           <RankCard names={names} />
-          <SyncStatus archive={archive} />
+          <SyncFailure archive={archive} />
           <FailureNotice
             error={list.error}
             onRetry={() => void list.refetch()}

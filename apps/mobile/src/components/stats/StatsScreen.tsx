@@ -8,10 +8,14 @@ import Chip from "@/components/Chip";
 import FailureNotice from "@/components/FailureNotice";
 import FilterSelect from "@/components/matches/FilterSelect";
 import NoMatches from "@/components/matches/NoMatches";
-import SyncStatus from "@/components/matches/SyncStatus";
+import SyncFailure from "@/components/matches/SyncFailure";
+import SyncProgressBar from "@/components/matches/SyncProgressBar";
 import Screen from "@/components/Screen";
 import { useCatalogPart } from "@/lib/catalog/use-catalog";
-import { useArchiveSync } from "@/lib/matches/use-archive-sync";
+import {
+  useArchiveSync,
+  useSyncProgress,
+} from "@/lib/matches/use-archive-sync";
 import { useStats } from "@/lib/stats/use-stats";
 
 import StatsReport from "./StatsReport";
@@ -26,6 +30,7 @@ export default function StatsScreen(): ReactElement {
   const [range, setRange] = useState<StatsRange>(20);
   const [mode, setMode] = useState<string | null>(RANKED_MODE);
   const archive = useArchiveSync();
+  const progress = useSyncProgress();
   const names = useCatalogPart("game");
   const { data: stats, error, refetch } = useStats(range, mode);
   const hasAny = Boolean(useStats(20, null).data);
@@ -40,7 +45,18 @@ export default function StatsScreen(): ReactElement {
   return (
     <Screen
       title="Stats"
-      actions={<AccountButton />}
+      actions={
+        <>
+          <FilterSelect
+            field="mode"
+            filter={{ ...NO_FILTER, mode }}
+            names={names}
+            onChange={(filter) => setMode(filter.mode)}
+          />
+          <AccountButton />
+        </>
+      }
+      footer={progress?.total ? <SyncProgressBar {...progress} /> : null}
       onRefresh={archive.refresh}
     >
       <View className="flex-row flex-wrap gap-x-2">
@@ -52,14 +68,8 @@ export default function StatsScreen(): ReactElement {
             onPress={() => setRange(value)}
           />
         ))}
-        <FilterSelect
-          field="mode"
-          filter={{ ...NO_FILTER, mode }}
-          names={names}
-          onChange={(filter) => setMode(filter.mode)}
-        />
       </View>
-      <SyncStatus archive={archive} />
+      <SyncFailure archive={archive} />
       <FailureNotice error={error} onRetry={() => void refetch()} />
       {stats && <StatsReport stats={stats} names={names} />}
       {stats === null && (
