@@ -12,6 +12,7 @@ import {
   readAccounts,
 } from "../accounts/accounts";
 import { removeAccount } from "../accounts/remove-account";
+import { alertSettingsRecord } from "../alerts/records";
 import { TestPhone } from "../demo/test-phone";
 import { liveActivityRecord } from "../glance/records";
 import { readMatch } from "../match/saved-match";
@@ -148,6 +149,10 @@ test("an import adds to wishes, markets, the streak and settings, and undoes no 
     hideMarketCards: true,
   });
   await old.sync.records.write(liveActivityRecord, false);
+  const alerts = await old.sync.records.update(
+    alertSettingsRecord,
+    (saved) => ({ ...saved, market: false, dailyMinute: 540 }),
+  );
   const phone = await newPhone();
   const { records } = phone.sync;
   const id = await phone.signIn();
@@ -164,6 +169,7 @@ test("an import adds to wishes, markets, the streak and settings, and undoes no 
   assert.equal((await records.read(wishlistRecord(id))).length, 2);
   assert.deepEqual(await records.read(marketsRecord(id)), [market]);
   assert.equal((await records.read(streakRecord)).count, 6);
+  assert.deepEqual(await records.read(alertSettingsRecord), alerts);
   assert.equal(await records.read(liveActivityRecord), false);
   assert.deepEqual(await records.read(settingsRecord), {
     language: "ja-JP",

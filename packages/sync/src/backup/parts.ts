@@ -4,6 +4,7 @@ import { AccountSchema, type Account } from "@companion/core/account";
 import { mergeStreaks } from "@companion/core/streak/merge";
 
 import { putAccount, readAccount } from "../accounts/accounts";
+import { alertSettingsRecord } from "../alerts/records";
 import { liveActivityRecord } from "../glance/records";
 import { PackedMatchSchema, type PackedMatch } from "../match/packed-match";
 import { matchRecord } from "../match/records";
@@ -75,6 +76,7 @@ export const ACCOUNT_PARTS = {
 export const INSTALL_PARTS = {
   streak: recordPart(() => streakRecord, mergeStreaks),
   settings: settingsPart(settingsRecord),
+  alertSettings: settingsPart(alertSettingsRecord),
   liveActivity: settingPart(liveActivityRecord),
 };
 
