@@ -29,7 +29,7 @@ export default function RewardCard({
         </Text>
         {reward.isReached && <Icon name="check" tone="win" size={16} />}
       </View>
-      <View className="grow justify-center">
+      <View className="grow justify-center" style={{ pointerEvents: "none" }}>
         <ItemArt item={item} height={72} />
       </View>
       <Text size="small" medium numberOfLines={2}>

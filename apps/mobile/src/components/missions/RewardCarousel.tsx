@@ -51,7 +51,7 @@ export default function RewardCarousel({
               reward={reward}
               item={item}
               tabIndex={position === index ? 0 : -1}
-              onPressIn={() => void (wasSwiped.current = false)}
+              onPointerDown={() => void (wasSwiped.current = false)}
               onPress={() => {
                 if (Platform.OS !== "web" || !wasSwiped.current)
                   open(reward, item);
