@@ -14,3 +14,6 @@ overrides:
 ignoredBuiltDependencies:
   - esbuild
   - sharp
+  - tree-sitter
+  - tree-sitter-cli
+  - tree-sitter-swift

@@ -28,12 +28,12 @@ export const useRuntimeState = create<RuntimeState>(() => ({
 
 /** The player's own `Sync`: one for the screens and the background task alike. */
 export function openRealSync(): Promise<Sync> {
-  const realSync =
-    useRuntimeState.getState().realSync ??
-    Sync.open(devicePorts("")).catch((error: unknown) => {
-      useRuntimeState.setState({ realSync: null });
-      throw error;
-    });
+  const opened = useRuntimeState.getState().realSync;
+  if (opened) return opened;
+  const realSync = Sync.open(devicePorts("")).catch((error: unknown) => {
+    useRuntimeState.setState({ realSync: null });
+    throw error;
+  });
   useRuntimeState.setState({ realSync });
   return realSync;
 }
