@@ -99,7 +99,12 @@ export async function renewWithCookies(
     tokens: readTokens(answerIn(location)),
     credential: {
       kind: "cookies",
-      cookies: mergeCookies(cookies, reply.header("set-cookie"), now),
+      cookies: mergeCookies(
+        cookies,
+        reply.header("set-cookie"),
+        // By Riot's clock: on a phone that runs ahead, new cookies would look expired.
+        Date.parse(reply.header("date") ?? "") || now,
+      ),
     },
   };
 }

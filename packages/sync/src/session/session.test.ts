@@ -221,3 +221,11 @@ test("a 429 waits 30 s, or Retry-After if longer, and sends nothing meanwhile", 
     assert.equal((await refresh()).offers.length, 4);
   }
 });
+
+test("a phone clock far ahead does not drop the renewed cookies", async () => {
+  const { phone, standIn, refresh } = await nextDay();
+  phone.clockError = 400 * DAY;
+  await refresh();
+  standIn.passReset();
+  assert.equal((await refresh()).fetchedAt, standIn.now());
+});
