@@ -17,8 +17,12 @@ jest.mock(
 );
 jest.mock("expo-video", () => require("./native").video);
 
-jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => ({ type: "cancel" })) }));
-jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn(async () => "") }));
+jest.mock("expo-web-browser", () => ({
+  openBrowserAsync: jest.fn(async () => ({ type: "cancel" })),
+}));
+jest.mock("expo-clipboard", () => ({
+  getStringAsync: jest.fn(async () => ""),
+}));
 
 // With no sizes, a list renders every one of its rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

@@ -57,9 +57,18 @@ test("default skins are hidden, rewards are marked, and every id leads to its sk
 });
 
 test("a contract that belongs to no season or agent still marks its rewards", () => {
-  const levels = [{ xp: 1, reward: { type: "EquippableSkinLevel", uuid: "gift" } }];
-  const content = { relationType: null, relationUuid: null, chapters: [{ isEpilogue: false, levels }] };
-  assert.deepEqual([...rewardIdsOf([{ uuid: "c", displayName: "Play", content }])], ["gift"]);
+  const levels = [
+    { xp: 1, reward: { type: "EquippableSkinLevel", uuid: "gift" } },
+  ];
+  const content = {
+    relationType: null,
+    relationUuid: null,
+    chapters: [{ isEpilogue: false, levels }],
+  };
+  assert.deepEqual(
+    [...rewardIdsOf([{ uuid: "c", displayName: "Play", content }])],
+    ["gift"],
+  );
 });
 
 const recordings = recordingsFromEnv();
