@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 
 import { dueAlerts } from "@companion/core/alerts/alert";
 import IconButton from "@/components/IconButton";
+import List from "@/components/List";
 import Screen from "@/components/Screen";
 import Section from "@/components/Section";
 import Text from "@/components/Text";
@@ -30,11 +30,9 @@ export default function AlertsScreen(): ReactElement {
         />
       }
     >
-      <FlashList
+      <List
         data={alerts}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 16 }}
         ListHeaderComponent={
           <View className="gap-2 pb-2">
             <AlertStatus />

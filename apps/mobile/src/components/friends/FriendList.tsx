@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { FlashList } from "@shopify/flash-list";
-
 import { plural } from "@companion/core/format";
 import type { Profile } from "@companion/sync/relay/profile";
 import EmptyState from "@/components/EmptyState";
 import FailureNotice from "@/components/FailureNotice";
+import List from "@/components/List";
 import Loading from "@/components/Loading";
 import Notice from "@/components/Notice";
 import Screen from "@/components/Screen";
@@ -38,7 +37,7 @@ export default function FriendList({
         </View>
       }
     >
-      <FlashList
+      <List
         data={friends ?? []}
         keyExtractor={({ friendId }) => friendId}
         // The key drops a recycled card's open sheet and pending removal.
@@ -46,10 +45,6 @@ export default function FriendList({
           <FriendCard key={item.friendId} friend={item} />
         )}
         refreshControl={refreshControl}
-        // The header's sheet has a form, and taps in it pass through this list.
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 16 }}
         ListHeaderComponent={
           <View className="gap-2.5 pb-2">
             <ProfileRow profile={profile} />

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { FlashList } from "@shopify/flash-list";
-
 import { isFiltering, NO_FILTER } from "@companion/core/matches/filter";
 import type { ListEntry } from "@companion/core/matches/list";
 import Button from "@/components/Button";
 import FailureNotice from "@/components/FailureNotice";
+import List from "@/components/List";
 import { useArchiveSync } from "@/lib/matches/use-archive-sync";
 import { useListNames } from "@/lib/matches/use-list-names";
 import { useMatchList } from "@/lib/matches/use-match-list";
@@ -43,7 +42,7 @@ export default function MatchList(): ReactElement {
   }
 
   return (
-    <FlashList
+    <List
       testID="match-list"
       data={entries}
       renderItem={renderEntry}
@@ -51,10 +50,7 @@ export default function MatchList(): ReactElement {
       getItemType={({ kind }) => kind}
       onEndReached={showMore}
       onEndReachedThreshold={0.5}
-      // A new match belongs in view at the top, not pushed above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 24 }}
       ListHeaderComponent={
         <View className="gap-2.5">
           <RankCard names={names} />

@@ -1,12 +1,13 @@
 import { useEffect, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 
 import type { Skin } from "@companion/core/catalog/catalog";
 import { plural } from "@companion/core/format";
 import type { SkinFilter } from "@companion/core/search/skin-index";
 import EmptyState from "@/components/EmptyState";
+import List from "@/components/List";
 import Text from "@/components/Text";
 import type { SkinSearch } from "@/lib/search/use-skin-search";
 
@@ -27,14 +28,11 @@ export default function SearchResults({
   }, [query, filter]);
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={results}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 16 }}
       ListHeaderComponent={
         <Text size="small" tone="muted" aria-live="polite" className="pb-2">
           {plural(results.length, "skin")}

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { FlashList } from "@shopify/flash-list";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import {
@@ -9,6 +8,7 @@ import {
   type WishEntry,
   type WishGroups,
 } from "@companion/core/wishlist/entries";
+import List from "@/components/List";
 import Section from "@/components/Section";
 import { useCheckNow } from "@/lib/alerts/use-alert-status";
 import { useRefreshControl } from "@/lib/network/use-refresh-control";
@@ -42,12 +42,10 @@ export default function WishSections({
   );
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <FlashList
+      <List
         data={lines}
         keyExtractor={keyOf}
         getItemType={(line) => typeof line}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 16 }}
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
