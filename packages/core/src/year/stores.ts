@@ -13,8 +13,10 @@ export interface StoreRecap {
   /** What every offer would have cost together. */
   totalVP: number;
   mostSeen: SeenSkin;
-  /** The least seen. */
+  /** Of the year's skins, the least seen in the whole history, which `count` covers. */
   rarest: SeenSkin;
+  /** The stores of that whole history. */
+  storesEver: number;
 }
 
 /** Settles a tie: the higher tier, then the dearer, then the later seen. */
@@ -26,13 +28,16 @@ function byPrestige(a: SeenSkin, b: SeenSkin): number {
   );
 }
 
-/** Null when these stores offered nothing. */
+/** Null when the year's stores, which are part of `history`, offered nothing. */
 export function recapStores(
   snapshots: Snapshot[],
+  history: Snapshot[],
   items: Items,
 ): StoreRecap | null {
   const skins = new Map(Object.values(items).map((item) => [item.id, item]));
-  const seen = [...countSightings(snapshots, (id) => itemOf(items, id).id)]
+  const skinIdOf = (id: string): string => itemOf(items, id).id;
+  const ever = countSightings(history, skinIdOf);
+  const seen = [...countSightings(snapshots, skinIdOf)]
     .map(([id, sighting]) => ({
       ...sighting,
       skin: skins.get(id) ?? itemOf(items, id),
@@ -48,8 +53,9 @@ export function recapStores(
     mostSeen: seen.reduce((most, next) =>
       next.count > most.count ? next : most,
     ),
-    rarest: seen.reduce((least, next) =>
-      next.count < least.count ? next : least,
-    ),
+    rarest: seen
+      .map((one) => ({ ...one, count: ever.get(one.skin.id)?.count ?? 0 }))
+      .reduce((least, next) => (next.count < least.count ? next : least)),
+    storesEver: history.length,
   };
 }

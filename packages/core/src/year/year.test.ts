@@ -27,20 +27,26 @@ test("the rarest is the least seen, highest tier first, counted by parent skin",
     resetsAt,
     offers: ids.map((skinLevelId) => ({ skinLevelId, costVP: 100 })),
   });
-  const recap = recapStores(
-    [
-      store(2, "unknown", "select", "ultra-level-2"),
-      store(1, "ultra", "premium"),
-    ],
-    items,
-  );
+  const year = [
+    store(2, "unknown", "select", "ultra-level-2"),
+    store(1, "ultra", "premium"),
+  ];
+  const recap = recapStores(year, year, items);
   assert.deepEqual([recap.stores, recap.skins, recap.totalVP], [2, 4, 500]);
   assert.equal(recap.rarest.skin.id, "premium");
   assert.deepEqual(
     [recap.mostSeen.skin.id, recap.mostSeen.count],
     ["ultra", 2],
   );
-  assert.equal(recapStores([store(1)], items), null);
+  assert.equal(recapStores([store(1)], year, items), null);
+
+  // Other years count against a skin, and offer no candidate of their own.
+  const history = [...year, store(0, "premium", "only-then")];
+  const { rarest, storesEver } = recapStores(year, history, items);
+  assert.deepEqual(
+    [rarest.skin.id, rarest.count, storesEver],
+    ["select", 1, 3],
+  );
 });
 
 test("the best deal saves the most VP, in that year, among cards that are face up", () => {

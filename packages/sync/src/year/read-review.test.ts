@@ -17,6 +17,7 @@ for (const zone of ["UTC", "America/Los_Angeles", "Pacific/Auckland"]) {
 
     const { recap, journey, deal } = await readReview(phone.sync, id, 2026);
     assert.equal(recap.stores, 365);
+    assert.equal(recap.storesEver, 400);
     assert.equal(new Date(deal.seenAt).getFullYear(), 2026);
     assert.equal(journey, null);
     assert.equal((await readReview(phone.sync, id, 2024)).recap, null);

@@ -1,7 +1,5 @@
 import { itemOf, type Item } from "@companion/core/catalog/item";
 import { rotationStart } from "@companion/core/store/rotation";
-import type { Snapshot } from "@companion/core/store/storefront";
-import { DAY } from "@companion/core/time";
 import { isInYear, yearSpan } from "@companion/core/year/calendar";
 import { bestDealOf, type YearDeal } from "@companion/core/year/deal";
 import { journeyOf, type RankJourney } from "@companion/core/year/journey";
@@ -32,24 +30,6 @@ export function reviewKeys(accountId: string): string[] {
   ];
 }
 
-/** Reads the year's own chunks, and those of the days that time zones move across it. */
-async function readStores(
-  { records }: Sync,
-  accountId: string,
-  year: number,
-): Promise<Snapshot[]> {
-  const { from, to } = yearSpan(year);
-  const chunkAt = (resetsAt: number): string =>
-    storeHistory.format.chunkOf({ resetsAt, fetchedAt: 0, offers: [] });
-  const [first, last] = [chunkAt(from + DAY), chunkAt(to + DAY)];
-  const chunks = (await storeHistory.chunkNames(records, accountId))
-    .filter((name) => first <= name && name <= last)
-    .map((name) => records.read(storeHistory.chunk(accountId, name)));
-  return (await Promise.all(chunks))
-    .flat()
-    .filter(({ resetsAt }) => isInYear(rotationStart(resetsAt), year));
-}
-
 /** One account's year, from what is on the phone. It makes no request. */
 export async function readReview(
   sync: Sync,
@@ -57,15 +37,18 @@ export async function readReview(
   year: number,
 ): Promise<Review> {
   const { from, to } = yearSpan(year);
-  const [stores, updates, markets, faceDown] = await Promise.all([
-    readStores(sync, accountId, year),
+  const [history, updates, markets, faceDown] = await Promise.all([
+    storeHistory.readAll(sync.records, accountId),
     readBetween(sync, accountId, rrUpdates, from, to),
     sync.records.read(marketsRecord(accountId)),
     readFaceDown(sync, accountId),
   ]);
+  const stores = history.filter(({ resetsAt }) =>
+    isInYear(rotationStart(resetsAt), year),
+  );
   const deal = bestDealOf(markets, year, { faceDown, now: sync.now() });
   const offers = [
-    ...stores.flatMap((store) => store.offers),
+    ...history.flatMap((store) => store.offers),
     deal ?? [],
   ].flat();
   const items = await sync.catalog.lookUp(
@@ -73,7 +56,7 @@ export async function readReview(
   );
   return {
     year,
-    recap: recapStores(stores, items),
+    recap: recapStores(stores, history, items),
     journey: journeyOf(updates),
     deal: deal && { ...deal, skin: itemOf(items, deal.skinLevelId) },
   };

@@ -34,8 +34,8 @@ export default function RarestCard({
           <StoryFigures
             size={24}
             figures={{
-              "Stores it was in": `${recap.rarest.count} of ${formatNumber(recap.stores)}`,
-              "Last seen": formatDate(seenAt, seenAt),
+              "Stores it was in": `${recap.rarest.count} of ${formatNumber(recap.storesEver)}`,
+              "Offered on": formatDate(seenAt, seenAt),
             }}
           />
         </>
