@@ -105,7 +105,7 @@ test("a year of five accounts on a bad phone misses nothing, repeats nothing and
         -5 * HOUR,
         3 * HOUR,
         -2 * DAY,
-        20 * DAY,
+        400 * DAY,
       ]);
     for (let slot = 0; slot < 4; slot++) {
       if (slot > 0) user.pass(random.pick([20 * MINUTE, 3 * HOUR, 7 * HOUR]));
