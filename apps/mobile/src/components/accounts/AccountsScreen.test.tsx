@@ -1,11 +1,14 @@
-import { launchApp, setOffline, usedPhone, wait } from "@test/app";
+import { killApp, launchApp, setOffline, usedPhone, wait } from "@test/app";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
+import { HOUR } from "@companion/core/time";
 import {
   changeAccount,
   switchAccount,
 } from "@companion/sync/accounts/accounts";
+import { removeAccount } from "@companion/sync/accounts/remove-account";
+import { alertSettingsRecord } from "@companion/sync/alerts/records";
 import { setWished } from "@companion/sync/wishlist/wishlist";
 
 async function twoAccounts() {
@@ -80,6 +83,44 @@ test("removal asks first, and removing the last account leads to Welcome", async
   await press("Remove account");
   expect(keysOf(alt)).toEqual([]);
   expect(screen).toHavePathname("/welcome");
+});
+
+test("removing an account cancels its notifications, and removing the last cancels all", async () => {
+  const { phone, main, alt } = await twoAccounts();
+  const owners = () =>
+    new Set(
+      [...phone.notifier.scheduled.values()].map((n) => n.accountId ?? null),
+    );
+  // Each account's named store is then still to come.
+  await phone.sync.records.update(alertSettingsRecord, (settings) => ({
+    ...settings,
+    dailyMinute: new Date(Date.now() + 3 * HOUR).getHours() * 60,
+  }));
+  await launchApp("/accounts");
+  expect(owners()).toEqual(new Set([main, alt, null]));
+
+  await press("Remove Demo Main#DEMO");
+  await press("Remove account");
+  expect(owners()).toEqual(new Set([alt, null]));
+  await press("Remove Demo Alt#DEMO");
+  await press("Remove account");
+  expect(owners()).toEqual(new Set());
+});
+
+test("after a kill while removing the last account, the next launch cancels its notifications", async () => {
+  const { phone, accountId } = await usedPhone({ skinCount: 200 });
+  await launchApp();
+  killApp();
+  await phone.restart();
+  phone.secrets.isLocked = true;
+  await expect(removeAccount(phone.sync, accountId)).rejects.toThrow();
+  phone.secrets.isLocked = false;
+  expect(phone.notifier.scheduled.size).toBeGreaterThan(0);
+
+  await launchApp();
+  expect(screen).toHavePathname("/welcome");
+  expect(phone.notifier.scheduled.size).toBe(0);
+  expect(phone.secrets.values.size).toBe(0);
 });
 
 test("adding an account, and signing in again, both open the sign-in", async () => {

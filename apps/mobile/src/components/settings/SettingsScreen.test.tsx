@@ -13,6 +13,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
 
 import { LEGAL_SECTIONS } from "@companion/core/legal";
+import { backupText, phoneWithHistory } from "@companion/sync/backup/samples";
 import { editionRecord } from "@companion/sync/catalog/edition";
 import { seedStores } from "@companion/sync/demo/seed-stores";
 
@@ -72,6 +73,22 @@ test("a backup goes to the share sheet, and another phone imports it", async () 
     screen.getByText(/^Backup imported: 1 account, 1,000 stores/),
   ).toBeTruthy();
   expect(new File(PICKED).exists).toBe(false);
+});
+
+test("a new phone imports a backup from Welcome, offline and before any sign-in", async () => {
+  const old = await phoneWithHistory({ accounts: 1 });
+  const text = await backupText(old.sync);
+  await newPhone();
+  await setOffline(true);
+  await launchApp();
+  await importText("not a backup");
+  expect(screen.getByText(/is not a backup.*Nothing was changed/)).toBeTruthy();
+  await importText(text);
+  expect(screen).toHavePathname("/");
+  expect(
+    screen.getByText(/^Backup imported: 1 account, 4 stores/),
+  ).toBeTruthy();
+  expect(screen.getByRole("button", { name: "Sign in again" })).toBeTruthy();
 });
 
 test("closing the file picker does nothing", async () => {

@@ -9,6 +9,8 @@ import Button from "@/components/Button";
 import Icon, { type IconName } from "@/components/Icon";
 import Screen from "@/components/Screen";
 import Text from "@/components/Text";
+import { useRemovalUpkeep } from "@/lib/accounts/use-removal-upkeep";
+import { useBackup } from "@/lib/backup/use-backup";
 import { enterDemo, leaveDemo } from "@/lib/runtime/launch";
 import { useRuntime } from "@/lib/runtime/use-runtime";
 import { useSignInWays } from "@/lib/sign-in/ways";
@@ -37,6 +39,8 @@ export default function WelcomeScreen(): ReactElement {
   const { demo } = useRuntime();
   const isDemoTheOnlyWay = useSignInWays().length === 0 && !demo;
   const toggleDemo = useMutation({ mutationFn: demo ? leaveDemo : enterDemo });
+  const { importFile, importProgress } = useBackup();
+  useRemovalUpkeep();
   return (
     <Screen>
       <View className="grow justify-center gap-5 py-6">
@@ -78,6 +82,14 @@ export default function WelcomeScreen(): ReactElement {
         isBusy={toggleDemo.isPending}
         onPress={toggleDemo.mutate}
       />
+      {!isDemoTheOnlyWay && (
+        <Button
+          variant="plain"
+          label="Import a backup"
+          isBusy={importProgress !== null}
+          onPress={importFile}
+        />
+      )}
       <Button
         variant="plain"
         label="Legal and privacy notice"
