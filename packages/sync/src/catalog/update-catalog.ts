@@ -5,12 +5,10 @@ import { downloadCatalog } from "@companion/riot/catalog/download";
 
 import { settingsRecord } from "../settings";
 import type { Sync } from "../sync";
-import { editionRecord } from "./edition";
+import { editionName, editionRecord } from "./edition";
 import { catalogSource, checkVersion, versionRecord } from "./version";
 
 const CHECK_EVERY = 12 * HOUR;
-/** Raised when the shape of a part changes, which downloads the catalog again. */
-const PARTS_FORMAT = 1;
 
 export async function catalogLanguage(sync: Sync): Promise<Language> {
   const { language } = await sync.records.read(settingsRecord);
@@ -32,7 +30,7 @@ async function update(
   // The player can pick another language while one downloads.
   for (;;) {
     const language = await catalogLanguage(sync);
-    const edition = `${PARTS_FORMAT}-${manifestId}-${language}`;
+    const edition = editionName(manifestId, language);
     if (edition === (await sync.records.read(editionRecord))) return;
     if (sync.catalog.isBeyondRepair) throw new Failure("storage");
     onProgress(0);

@@ -1,9 +1,11 @@
 import type * as v from "valibot";
 
 export interface RecordFormat<T> {
-  /** Stored beside the data. A value of any other version is set aside. */
+  /** Stored beside the data. A value of an unknown version is set aside. */
   version: number;
   schema: v.GenericSchema<unknown, T>;
+  /** By earlier version: reads that version's data into today's shape. */
+  upgrades?: Record<number, v.GenericSchema<unknown, NoInfer<T>>>;
   /** What reading gives before anything is saved. It is never written. */
   empty: NoInfer<T>;
   /** For large values, which are read from storage each time. */

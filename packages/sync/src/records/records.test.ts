@@ -47,6 +47,29 @@ test("a record that cannot be read is set aside, never overwritten", async () =>
     assert.ok([...storage.values.values()].includes(text), text);
 });
 
+test("a record of an earlier version is upgraded when read, and saved anew at its next change", async () => {
+  const storage = new MemoryStorage();
+  await new Records(storage).write(counter("a"), 7);
+  const tally = accountRecord("counter", {
+    version: 2,
+    schema: v.object({ count: v.number() }),
+    upgrades: {
+      1: v.pipe(
+        v.number(),
+        v.transform((count) => ({ count })),
+      ),
+    },
+    empty: { count: 0 },
+  });
+  await new Records(storage).update(tally("a"), ({ count }) => ({
+    count: count + 1,
+  }));
+  assert.deepEqual(
+    [...storage.values.values()],
+    ['{"v":2,"data":{"count":8}}'],
+  );
+});
+
 test("a failed read is an error, not an empty record", async () => {
   const storage = new MemoryStorage();
   await new Records(storage).write(counter("a"), 7);

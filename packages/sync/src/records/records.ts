@@ -9,22 +9,28 @@ import type { RecordFormat, RecordRef } from "./record";
 /** Marks the key of a value that could not be read and was set aside. */
 export const SET_ASIDE = "!unreadable-";
 
+const EnvelopeSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ v: v.number(), data: v.unknown() }),
+);
+
 export function encodeRecord<T>({ version }: RecordFormat<T>, data: T): string {
   return JSON.stringify({ v: version, data });
 }
 
 /** Gives undefined for text that is not a whole value of this format. */
 export function decodeRecord<T>(
-  { version, schema }: RecordFormat<T>,
-  text: string,
+  format: RecordFormat<T>,
+  text: string | null,
 ): T | undefined {
-  const envelope = v.pipe(
-    v.string(),
-    v.parseJson(),
-    v.object({ v: v.literal(version), data: schema }),
-  );
-  const result = v.safeParse(envelope, text, { abortEarly: true });
-  return result.success ? (result.output.data as T) : undefined;
+  const envelope = v.safeParse(EnvelopeSchema, text);
+  if (!envelope.success) return undefined;
+  const { v: version, data } = envelope.output;
+  const schema =
+    version === format.version ? format.schema : format.upgrades?.[version];
+  const result = schema && v.safeParse(schema, data, { abortEarly: true });
+  return result?.success ? result.output : undefined;
 }
 
 /** Versioned values over key-value storage, cached, with changes announced. */
@@ -119,7 +125,7 @@ export class Records {
     const text = await failingAs("storage", () =>
       this.storage.getItem(ref.key),
     );
-    const stored = text === null ? undefined : decodeRecord(ref.format, text);
+    const stored = decodeRecord(ref.format, text);
     if (text !== null && stored === undefined)
       await this.#setAside(ref.key, text);
     const value = stored === undefined ? ref.format.empty : stored;

@@ -4,6 +4,7 @@ import {
   accountRecord,
   accountRecords,
   accountScope,
+  type RecordFormat,
   type RecordRef,
 } from "./record";
 import { SET_ASIDE, type Records } from "./records";
@@ -11,6 +12,8 @@ import { SET_ASIDE, type Records } from "./records";
 interface SeriesFormat<T> {
   version: number;
   entry: v.GenericSchema<unknown, T>;
+  /** For a whole chunk. */
+  upgrades?: RecordFormat<T[]>["upgrades"];
   idOf(entry: T): string | number;
   timeOf(entry: T): number;
   /** Fixed for an id. Later entries must get names that sort later. */
@@ -23,19 +26,20 @@ interface SeriesFormat<T> {
  */
 export class Series<T> {
   readonly chunk: (accountId: string, name: string) => RecordRef<T[]>;
-  readonly #index: (accountId: string) => RecordRef<string[] | null>;
+  readonly index: (accountId: string) => RecordRef<string[] | null>;
 
   constructor(
     readonly name: string,
     readonly format: SeriesFormat<T>,
   ) {
-    const { version, entry } = format;
+    const { version, entry, upgrades } = format;
     this.chunk = accountRecords(`${name}/chunk`, {
       version,
       schema: v.array(entry),
+      upgrades,
       empty: [],
     });
-    this.#index = accountRecord(`${name}/index`, {
+    this.index = accountRecord(`${name}/index`, {
       version: 1,
       schema: v.nullable(v.array(v.string())),
       empty: null,
@@ -49,7 +53,7 @@ export class Series<T> {
 
   /** Newest first. A lost index is rebuilt from the chunks that are there. */
   async chunkNames(records: Records, accountId: string): Promise<string[]> {
-    const index = this.#index(accountId);
+    const index = this.index(accountId);
     const names = await records.read(index);
     if (names) return names;
     const prefix = this.chunk(accountId, "").key;
@@ -87,7 +91,7 @@ export class Series<T> {
     // The index goes first: a listed chunk that is missing just reads as empty.
     const listed = await this.chunkNames(records, accountId);
     if ([...byChunk.keys()].some((name) => !listed.includes(name))) {
-      await records.update(this.#index(accountId), (names) =>
+      await records.update(this.index(accountId), (names) =>
         [...new Set([...(names ?? []), ...byChunk.keys()])].sort().reverse(),
       );
     }

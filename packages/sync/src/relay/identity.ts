@@ -1,21 +1,31 @@
+import * as v from "valibot";
+
 import type { RelayInputs, RelayOutputs } from "@companion/api/router";
 import { failingAs } from "@companion/core/failure";
 import type { RouteName } from "@companion/core/relay/routes";
 
+import type { RecordFormat } from "../records/record";
+import { decodeRecord, encodeRecord } from "../records/records";
 import { featuresRecord, friendsRecord, relayRecord } from "./records";
 import type { Relay } from "./relay";
-import { IdentitySchema, readJson } from "./replies";
+import { IdentitySchema } from "./replies";
 import { isForgotten, request } from "./request";
 
 type Identity = RelayOutputs["createIdentity"];
 
 const SECRET = "relay-identity";
 
-async function readIdentity({ sync }: Relay): Promise<Identity | undefined> {
+const FORMAT: RecordFormat<Identity | null> = {
+  version: 1,
+  schema: v.nullable(IdentitySchema),
+  empty: null,
+};
+
+async function readIdentity({ sync }: Relay): Promise<Identity | null> {
   const text = await failingAs("keychain", () =>
     sync.ports.secrets.get(SECRET),
   );
-  return readJson(IdentitySchema, text);
+  return decodeRecord(FORMAT, text) ?? null;
 }
 
 async function signUp(relay: Relay): Promise<Identity> {
@@ -31,7 +41,7 @@ async function signUp(relay: Relay): Promise<Identity> {
     isDemo: relay.isDemo,
   });
   await failingAs("keychain", () =>
-    ports.secrets.set(SECRET, JSON.stringify(identity)),
+    ports.secrets.set(SECRET, encodeRecord(FORMAT, identity)),
   );
   return identity;
 }

@@ -112,7 +112,9 @@ test("no Riot id, name or token goes to the relay, and its token stays in the ke
   const { ana } = await pair();
   const sent = JSON.stringify(ana.calls);
   assert.doesNotMatch(sent, RegExp(`${ana.accountId}|Demo Main|eyJ`));
-  const { token } = JSON.parse(ana.phone.secrets.values.get("relay-identity"));
+  const { token } = JSON.parse(
+    ana.phone.secrets.values.get("relay-identity"),
+  ).data;
   assert.ok(sent.includes(token));
   assert.ok(![...ana.phone.storage.values.values()].join().includes(token));
 });
@@ -265,7 +267,7 @@ test("deleting my data ends the pair and all contact, also once the relay has fo
   );
   Object.assign(
     elsewhere,
-    JSON.parse(ben.phone.secrets.values.get("relay-identity")),
+    JSON.parse(ben.phone.secrets.values.get("relay-identity")).data,
   );
   await deleteRelayData(ana.relay);
   assert.deepEqual(await ben.friends(), []);

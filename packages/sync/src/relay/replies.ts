@@ -39,7 +39,7 @@ export const RefusalSchema = v.object({
 /** Undefined for text that is not JSON of this shape. */
 export function readJson<T>(
   schema: v.GenericSchema<unknown, T>,
-  text: string | null,
+  text: string,
 ): T | undefined {
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
   return result.success ? result.output : undefined;

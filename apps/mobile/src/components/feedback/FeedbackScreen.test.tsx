@@ -4,7 +4,10 @@ import { fireEvent, screen } from "expo-router/testing-library";
 async function openFeedback(answer) {
   process.env.EXPO_PUBLIC_RELAY_URL = "https://relay.test";
   const { phone } = await usedPhone();
-  await phone.secrets.set("relay-identity", '{"id":"a","token":"t"}');
+  await phone.secrets.set(
+    "relay-identity",
+    '{"v":1,"data":{"id":"a","token":"t"}}',
+  );
   phone.standIn.intercept(/relay\.test/, answer);
   await launchApp("/feedback");
   return phone;

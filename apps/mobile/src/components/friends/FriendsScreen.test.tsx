@@ -4,6 +4,7 @@ import {
   appSync,
   launchApp,
   setAppState,
+  setOffline,
   skipTime,
   usedPhone,
   wait,
@@ -14,6 +15,8 @@ import { DAY } from "@companion/core/time";
 import { removeAccount } from "@companion/sync/accounts/remove-account";
 import { friendsRecord, relayRecord } from "@companion/sync/relay/records";
 import { storeRecord } from "@companion/sync/store/records";
+import { enterDemo, leaveDemo } from "@/lib/runtime/launch";
+import { useRuntimeState } from "@/lib/runtime/runtime";
 
 const json = (body) => ({ status: 200, body: JSON.stringify(body) });
 const hang = () => new Promise(() => {});
@@ -33,7 +36,10 @@ async function pairedPhone() {
   const { offers } = await records.read(storeRecord(accountId));
   const store = { date: "2027-01-06", offers, streakCount: 12 };
   const friends = [{ friendId: "b", displayName: "Ben", pairedAt: 1, store }];
-  await phone.secrets.set("relay-identity", '{"id":"a","token":"t"}');
+  await phone.secrets.set(
+    "relay-identity",
+    '{"v":1,"data":{"id":"a","token":"t"}}',
+  );
   await records.write(friendsRecord, friends);
   await records.write(relayRecord, {
     ...relayRecord.format.empty,
@@ -124,6 +130,48 @@ test("removing the shared account withdraws its store, though it was the last ac
   await act(() => removeAccount(appSync(), accountId));
   await wait();
   expect(relay.shares().at(-1).method).toBe("DELETE");
+});
+
+test("the last account removed offline has its store withdrawn from Welcome, on reconnecting", async () => {
+  const { phone, accountId, relay } = await pairedPhone();
+  await launchApp();
+  await setOffline(true);
+  await act(() => removeAccount(appSync(), accountId));
+  await launchApp();
+  expect(screen).toHavePathname("/welcome");
+  phone.standIn.requests.length = 0;
+  await setOffline(false);
+  await wait();
+  expect(relay.shares().map(({ method }) => method)).toEqual(["DELETE"]);
+});
+
+test.each([
+  ["deletes its identity at the relay", () => json({ ok: true }), false],
+  ["does not wait for a relay that hangs, and keeps the token", hang, true],
+])("leaving the demo %s", async (_, answer, isKept) => {
+  const { phone, relay } = await pairedPhone();
+  const identity = '{"v":1,"data":{"id":"d","token":"demo-token"}}';
+  await phone.secrets.set("demo.relay-identity", identity);
+  await launchApp();
+  await act(enterDemo);
+  await act(() =>
+    useRuntimeState.getState().runtime.demo.setFault("offline", true),
+  );
+  await wait();
+  relay.answer = answer;
+  await act(leaveDemo);
+  await wait();
+  const deletions = phone.standIn.requests.filter(
+    ({ method, url }) => method === "DELETE" && url.pathname === "/me",
+  );
+  expect(deletions.map(({ headers }) => headers.authorization)).toEqual([
+    "Bearer demo-token",
+  ]);
+  const inDemo = ({ values }) =>
+    [...values.keys()].filter((key) => key.startsWith("demo."));
+  expect(inDemo(phone.storage)).toEqual([]);
+  expect(inDemo(phone.secrets)).toEqual(isKept ? ["demo.relay-identity"] : []);
+  expect(phone.secrets.values.has("relay-identity")).toBe(true);
 });
 
 test("a new code goes to the share sheet", async () => {

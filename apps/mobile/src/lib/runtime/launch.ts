@@ -1,19 +1,10 @@
-import * as v from "valibot";
-
 import { toFailure } from "@companion/core/failure";
 import { finishRemovals } from "@companion/sync/accounts/remove-account";
-import { readLaunchRecords } from "@companion/sync/launch";
-import { appRecord } from "@companion/sync/records/record";
+import { demoIsOpenRecord, readLaunchRecords } from "@companion/sync/launch";
 import { createQueryClient } from "@/lib/network/query-client";
 import { storeQuery } from "@/lib/store/store-query";
 
 import { openRealSync, useRuntimeState } from "./runtime";
-
-const demoIsOpenRecord = appRecord("demo-is-open", {
-  version: 1,
-  schema: v.boolean(),
-  empty: false,
-});
 
 async function enter(isDemo: boolean): Promise<void> {
   const demo = isDemo
