@@ -2,11 +2,21 @@ import * as v from "valibot";
 
 import { Failure } from "@companion/core/failure";
 
-/** Riot sends ids in either case. */
-export const Id = v.pipe(v.string(), v.nonEmpty(), v.toLowerCase());
+/** Riot sends ids in either case. They go into file names and are keys of objects. */
+export const Id = v.pipe(
+  v.string(),
+  v.toLowerCase(),
+  v.check((id) => /^[\w-]+$/.test(id) && !(id in Object.prototype)),
+);
+
+/** Any figure, small enough that sums of it stay finite. */
+export const Figure = v.pipe(v.number(), v.minValue(-1e9), v.maxValue(1e9));
 
 /** A price, a count or a duration. */
 export const Amount = v.pipe(v.number(), v.minValue(0), v.maxValue(1e9));
+
+/** A date as text, read as epoch milliseconds. */
+export const Time = v.pipe(v.string(), v.transform(Date.parse), v.finite());
 
 /** `what` names the reply in the error, such as "store". */
 export function unreadable(what: string, cause: string): Failure {

@@ -2,11 +2,11 @@ import * as v from "valibot";
 
 import type { Act, GameData } from "@companion/core/catalog/catalog";
 
-import { Id, readEach } from "../wire";
+import { Figure, Id, readEach, Time } from "../wire";
 import { Link, Name, type RawLists } from "./fields";
 
 const Named = v.object({ uuid: Id, displayName: Name, displayIcon: Link });
-const Factor = v.fallback(v.number(), 0);
+const Factor = v.fallback(Figure, 0);
 const WireMap = v.object({
   mapUrl: v.string(),
   displayName: Name,
@@ -17,12 +17,9 @@ const WireMap = v.object({
   yScalarToAdd: Factor,
 });
 const WireRanks = v.object({
-  tiers: v.array(
-    v.object({ tier: v.number(), tierName: Name, largeIcon: Link }),
-  ),
+  tiers: v.array(v.object({ tier: Figure, tierName: Name, largeIcon: Link })),
 });
 const WireQueue = v.object({ queueId: v.string(), displayName: Name });
-const Time = v.pipe(v.string(), v.transform(Date.parse), v.finite());
 const WireSeason = v.object({
   uuid: Id,
   displayName: Name,

@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import type { CatalogParts, SkinLooks } from "@companion/core/catalog/catalog";
 
-import { Id, readEach } from "../wire";
+import { Figure, Id, readEach } from "../wire";
 import { Link, Name, type RawLists } from "./fields";
 
 /** The default skins and "random favourite" are not skins to a player. */
@@ -11,7 +11,7 @@ const HIDDEN_THEMES = [
   "0d7a5bfb-4850-098e-1821-d989bbfd58a8",
 ];
 
-const WireTier = v.object({ uuid: Id, devName: Name, rank: v.number() });
+const WireTier = v.object({ uuid: Id, devName: Name, rank: Figure });
 const WireWeapon = v.object({ uuid: Id, skins: v.array(v.unknown()) });
 const look = {
   uuid: Id,

@@ -7,13 +7,16 @@ import type { Reply } from "./exchange";
 
 const SHORTEST_WAIT = 30 * SECOND;
 
+/** One word. Longer text could quote the request, and a `Failure` keeps its code. */
+const Code = v.fallback(
+  v.optional(v.pipe(v.string(), v.regex(/^\w{1,48}$/))),
+  undefined,
+);
+
 const ErrorBody = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({
-    errorCode: v.optional(v.string()),
-    error: v.optional(v.string()),
-  }),
+  v.object({ errorCode: Code, error: Code }),
 );
 
 export function errorCodeOf(reply: Reply): string | undefined {

@@ -1,5 +1,7 @@
 import * as v from "valibot";
 
+import { Amount, Figure } from "../wire";
+
 /** A moment in epoch milliseconds, before the year 2100. */
 export const Moment = v.pipe(
   v.number(),
@@ -7,12 +9,9 @@ export const Moment = v.pipe(
   v.maxValue(Date.UTC(2100, 0)),
 );
 
-export const Tier = v.nullish(
-  v.pipe(v.number(), v.integer(), v.minValue(0)),
-  0,
-);
+export const Tier = v.nullish(v.pipe(Amount, v.integer()), 0);
 
-export const Count = v.nullish(v.pipe(v.number(), v.finite()), 0);
+export const Count = v.nullish(Figure, 0);
 
 /** Riot leaves a list null when it is empty, but never leaves it out. */
 export const Entries = v.nullable(v.array(v.unknown()), []);

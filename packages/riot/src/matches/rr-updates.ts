@@ -4,7 +4,7 @@ import { PAGE_SIZE } from "@companion/core/matches/row";
 import type { RrUpdate } from "@companion/core/rank/rr";
 
 import type { Game } from "../game";
-import { parseJson, readEach, readWire, unreadable } from "../wire";
+import { Figure, parseJson, readEach, readWire, unreadable } from "../wire";
 import { Count, Entries, Moment, Tier } from "./fields";
 import { fetchPageText, type Page } from "./page";
 
@@ -22,7 +22,7 @@ export const WireRrUpdate = v.pipe(
     TierAfterUpdate: Tier,
     RankedRatingBeforeUpdate: Count,
     RankedRatingAfterUpdate: Count,
-    RankedRatingEarned: v.pipe(v.number(), v.finite()),
+    RankedRatingEarned: Figure,
   }),
   v.transform((wire): RrUpdate => ({
     matchId: wire.MatchID.toLowerCase(),

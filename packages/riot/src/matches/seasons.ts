@@ -3,15 +3,13 @@ import * as v from "valibot";
 import type { Act } from "@companion/core/catalog/catalog";
 
 import type { Game } from "../game";
-import { Id, parseJson, readEach, readWire } from "../wire";
+import { Id, parseJson, readEach, readWire, Time } from "../wire";
 import { Entries } from "./fields";
 
 export interface Seasons {
   acts: Act[];
   active: Act | null;
 }
-
-const Time = v.pipe(v.string(), v.transform(Date.parse), v.finite());
 
 const WireAct = v.object({
   ID: Id,

@@ -4,9 +4,9 @@ import type { Wallet } from "@companion/core/store/wallet";
 
 import type { Game } from "../game";
 import { CURRENCY_IDS, SKIN_LEVEL_TYPE } from "../ids";
-import { Id, parseJson, readWire } from "../wire";
+import { Figure, Id, parseJson, readWire } from "../wire";
 
-const WireWallet = v.object({ Balances: v.record(Id, v.number()) });
+const WireWallet = v.object({ Balances: v.record(Id, Figure) });
 
 export async function fetchWallet(game: Game): Promise<Wallet> {
   const { text } = await game.call({ path: `/store/v1/wallet/${game.puuid}` });

@@ -21,8 +21,14 @@ import {
   webViewSignInUrl,
 } from "@companion/riot/sign-in/web-view-flow";
 
+import { accountScope } from "../records/record";
 import type { Sync } from "../sync";
-import { putAccount, readAccount, switchAccount } from "./accounts";
+import {
+  accountsRecord,
+  putAccount,
+  readAccount,
+  switchAccount,
+} from "./accounts";
 import { finishRemovals } from "./remove-account";
 
 export interface WebViewSignIn {
@@ -46,6 +52,16 @@ export function newAttempt({ ports }: Sync): Attempt {
   };
 }
 
+/** Until the account is saved, so that a kill leaves no secret that nothing would delete. */
+async function listForRemovalIfNew(sync: Sync, id: string): Promise<void> {
+  if (await readAccount(sync, id)) return;
+  if ((await sync.records.keys(accountScope(id))).length > 0) return;
+  await sync.records.update(accountsRecord, (accounts) => ({
+    ...accounts,
+    removing: [...accounts.removing, id],
+  }));
+}
+
 /** Saves the account, keeping all it had before, and makes it the active one. */
 async function enroll(sync: Sync, grant: Grant): Promise<string> {
   const { network } = sync;
@@ -58,6 +74,7 @@ async function enroll(sync: Sync, grant: Grant): Promise<string> {
       fetchName(network, tokens.accessToken, sync.now()).catch(() => null),
   ]);
   await finishRemovals(sync);
+  await listForRemovalIfNew(sync, id);
   await sync.sessions.adopt(id, grant);
   const known = await readAccount(sync, id);
   await putAccount(sync, {
