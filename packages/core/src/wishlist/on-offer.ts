@@ -10,7 +10,8 @@ export interface SkinOffer {
   offerId: string;
   place: OfferPlace;
   costVP: number;
-  /** Riot's own figure, for the Night Market. */
+  /** Riot's own figures, for the Night Market. */
+  baseCost?: number;
   discountPct?: number;
   endsAt: number;
 }
@@ -33,9 +34,10 @@ export function skinsOnOffer(store: NamedStorefront, now: number): SkinOffer[] {
     ...store.offers.map(({ skinLevelId, costVP }) =>
       offer("store", skinLevelId, costVP, store.resetsAt),
     ),
-    ...market.items.map(({ skinLevelId, discountCost, discountPct }) => ({
-      ...offer("market", skinLevelId, discountCost, market.endsAt),
-      discountPct,
+    ...market.items.map((item) => ({
+      ...offer("market", item.skinLevelId, item.discountCost, market.endsAt),
+      baseCost: item.baseCost,
+      discountPct: item.discountPct,
     })),
     // A skin bought by itself costs its base price, whatever the bundle's discount.
     ...store.bundles.flatMap(({ items, endsAt }) =>

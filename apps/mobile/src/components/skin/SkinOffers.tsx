@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { salesOf, type Sale } from "@companion/core/store/sales";
+import {
+  skinsOnOffer,
+  type OfferPlace,
+} from "@companion/core/wishlist/on-offer";
 import Card from "@/components/Card";
 import DiscountTag from "@/components/DiscountTag";
 import Price from "@/components/Price";
@@ -12,7 +15,7 @@ import { useFaceDown } from "@/lib/market/use-face-down";
 import { useStore } from "@/lib/store/use-store";
 import { useNow } from "@/lib/time/use-clock";
 
-const PLACES: Record<Sale["place"], string> = {
+const PLACES: Record<OfferPlace, string> = {
   store: "In your store",
   market: "In your Night Market",
   bundle: "In a featured bundle",
@@ -27,16 +30,16 @@ export default function SkinOffers({
   const store = useStore();
   const faceDown = useFaceDown();
   const now = useNow();
-  const sales = (store ? salesOf(store, store.items, now) : []).filter(
+  const sales = (store ? skinsOnOffer(store, now) : []).filter(
     (sale) =>
       sale.skinId === skinId &&
       (sale.place !== "market" || faceDown?.includes(sale.offerId) === false),
   );
   return (
     <>
-      {sales.map((sale, index) => (
+      {sales.map((sale) => (
         <Card
-          key={index}
+          key={sale.place}
           className="flex-row flex-wrap items-end justify-between gap-x-3 px-4 py-3"
         >
           <View className="shrink">
@@ -44,12 +47,12 @@ export default function SkinOffers({
               {PLACES[sale.place]}
             </Text>
             <View className="flex-row flex-wrap items-center gap-x-2">
-              <Price amount={sale.price} was={sale.basePrice} />
-              <DiscountTag percent={sale.discountPct} />
+              <Price amount={sale.costVP} was={sale.baseCost} />
+              <DiscountTag percent={sale.discountPct ?? 0} />
             </View>
           </View>
           <View className="items-end">
-            <Affordability skinId={skinId} costVP={sale.price} />
+            <Affordability skinId={skinId} costVP={sale.costVP} />
             <TimeLeft endsAt={sale.endsAt} />
           </View>
         </Card>
