@@ -10,7 +10,7 @@ import {
 } from "@test/app";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
-import { MINUTE } from "@companion/core/time";
+import { DAY, MINUTE } from "@companion/core/time";
 import { riotError } from "@companion/stand-in/http";
 import { addMatch, setMatchCount } from "@companion/stand-in/matches/script";
 import { AGENTS, MAPS } from "@companion/stand-in/world/game";
@@ -227,4 +227,27 @@ test("on the Store, the archive catches up after a head start, slowly, and again
   await wait(6000);
   const saved = await matchRows.readAll(appSync().records, accountId);
   expect(saved.filter(({ summary }) => summary)).toHaveLength(4);
+});
+
+test("an account that is never switched to has its matches saved too, once a day", async () => {
+  const { phone, standIn, accountId, calls } = await phoneWith({});
+  const otherId = await phone.signIn(standIn.player(1));
+  await switchAccount(phone.sync, accountId);
+  const { id } = addMatch(standIn, standIn.player(1));
+  const lists = () => calls(new RegExp(`history/${otherId}`));
+  await launchApp("/");
+  await wait(10_000);
+  const [saved] = await matchRows.readAll(appSync().records, otherId);
+  expect([saved.summary.id, lists()]).toEqual([id, 1]);
+
+  for (const [away, listed] of [
+    [20 * MINUTE, 1],
+    [DAY, 2],
+  ]) {
+    await setAppState("background");
+    skipTime(away);
+    await setAppState("active");
+    await wait(10_000);
+    expect(lists()).toBe(listed);
+  }
 });

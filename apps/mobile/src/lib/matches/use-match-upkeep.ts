@@ -2,7 +2,8 @@ import { useEffect, useReducer } from "react";
 
 import { useQueryClient } from "@tanstack/react-query";
 
-import { MINUTE, SECOND } from "@companion/core/time";
+import { DAY, MINUTE, SECOND } from "@companion/core/time";
+import { readAccounts } from "@companion/sync/accounts/accounts";
 import { refreshRank } from "@companion/sync/matches/rank";
 import { useAccount } from "@/lib/accounts/use-account";
 import { useSync } from "@/lib/runtime/use-runtime";
@@ -13,8 +14,12 @@ import { archiveQuery, canAskRiot } from "./archive-query";
 /** The store, its names and its pictures have the network to themselves until then. */
 const HEAD_START = 5 * SECOND;
 const FRESH_FOR = 15 * MINUTE;
+const OTHERS_FRESH_FOR = DAY;
 
-/** Riot forgets matches, so each open catches up, whichever tab is shown. */
+/**
+ * Riot forgets matches, so each open catches up, whichever tab is shown: the
+ * active account first, then the others in turn.
+ */
 export function useMatchUpkeep(): void {
   const sync = useSync();
   const queries = useQueryClient();
@@ -23,13 +28,30 @@ export function useMatchUpkeep(): void {
   useOnOpen(countOpen);
 
   const { id } = account;
-  const isWanted = opens > 0 && canAskRiot(account);
+  const canAsk = canAskRiot(account);
   useEffect(() => {
-    if (!isWanted) return;
+    if (opens === 0) return;
+    let isStopped = false;
+    const catchUp = async (): Promise<void> => {
+      if (canAsk) {
+        refreshRank(sync, id).catch(() => {});
+        await queries.prefetchQuery(archiveQuery(sync, id, FRESH_FOR));
+      }
+      for (const other of await readAccounts(sync)) {
+        if (isStopped || other.id === id || !canAskRiot(other)) continue;
+        await queries.prefetchQuery(
+          archiveQuery(sync, other.id, OTHERS_FRESH_FOR),
+        );
+      }
+    };
     // Failures are shown by the Matches tab, which asks again when it is opened.
-    return sync.ports.clock.startTimer(HEAD_START, () => {
-      refreshRank(sync, id).catch(() => {});
-      void queries.prefetchQuery(archiveQuery(sync, id, FRESH_FOR));
-    });
-  }, [sync, queries, id, isWanted, opens]);
+    const stopTimer = sync.ports.clock.startTimer(
+      HEAD_START,
+      () => void catchUp().catch(() => {}),
+    );
+    return () => {
+      isStopped = true;
+      stopTimer();
+    };
+  }, [sync, queries, id, canAsk, opens]);
 }
