@@ -122,3 +122,12 @@ test("an unknown region is left to the player, and a wrong pick can be corrected
   await pickRegion(phone.sync, id, "eu");
   assert.equal((await readAccount(phone.sync, id)).region, "eu");
 });
+
+test("a region that is picked offline is not kept, since a wrong one could never be corrected", async () => {
+  const phone = await TestPhone.create();
+  phone.standIn.intercept(/riot-geo/, { status: 500, body: "" });
+  const id = await phone.signIn();
+  phone.standIn.setFault("offline", true);
+  await assert.rejects(pickRegion(phone.sync, id, "kr"), /No connection/);
+  assert.equal((await readAccount(phone.sync, id)).region, null);
+});
