@@ -32,11 +32,17 @@ export class ServerClock {
     return this.clock.now() + this.#offset;
   }
 
-  /** Takes a reply's `Date` header, and returns the time of that reply. */
-  async observe(dateHeader: string | null): Promise<number> {
+  /**
+   * Takes a reply's `Date` header and when the phone sent its request, and
+   * returns the time of that reply. It was written at some moment between then
+   * and now, which are hours apart if the app was suspended.
+   */
+  async observe(dateHeader: string | null, sentAt: number): Promise<number> {
     const serverNow = Date.parse(dateHeader ?? "");
     if (Number.isNaN(serverNow)) return this.now();
-    if (Math.abs(serverNow - this.now()) > TOLERANCE) {
+    const now = this.now();
+    const earliest = Math.min(sentAt + this.#offset, now);
+    if (serverNow < earliest - TOLERANCE || serverNow > now + TOLERANCE) {
       this.#offset = serverNow - this.clock.now();
       await this.records.write(clockOffsetRecord, this.#offset);
     }

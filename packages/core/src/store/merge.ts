@@ -12,7 +12,8 @@ function withMissing<T>(
 
 /**
  * A reply that was read only in part never replaces good data: each damaged
- * section keeps the saved entries that are still running.
+ * section keeps the saved entries that are still running. So does a daily store
+ * that comes back empty.
  */
 export function keepUnread(
   fresh: Storefront,
@@ -26,7 +27,7 @@ export function keepUnread(
   const itemOf = (offer: { itemId: string }): string => offer.itemId;
 
   if (
-    fresh.unread.includes("offers") &&
+    (fresh.unread.includes("offers") || fresh.offers.length === 0) &&
     rotationNumber(fresh.resetsAt) === rotationNumber(saved.resetsAt)
   ) {
     merged.offers = withMissing(fresh.offers, saved.offers, skinOf);

@@ -78,13 +78,17 @@ export class Sessions {
 
     const tried = new Set<string>();
     for (;;) {
+      const sentAt = sync.ports.clock.now();
       const reply = await sendToGame(
         sync.network,
         { ...access, region, clientVersion },
         request,
       );
       if (reply.status === 200) {
-        const serverNow = await sync.serverClock.observe(reply.header("date"));
+        const serverNow = await sync.serverClock.observe(
+          reply.header("date"),
+          sentAt,
+        );
         return { text: reply.text, serverNow };
       }
       const remedy = remedyFor(reply);

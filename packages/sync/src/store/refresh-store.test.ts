@@ -77,6 +77,18 @@ test("a wrong phone clock does not move the countdown, even after a restart", as
   assert.equal(resetsAt - (await phone.restart()).now(), 14 * HOUR);
 });
 
+test("a reply that is read late, after the app was suspended, does not set the clock back", async () => {
+  const { phone, standIn, refresh } = await signedIn();
+  standIn.intercept(/storefront/, async (_, usual) => {
+    const headers = { date: new Date(standIn.now()).toUTCString() };
+    const answer = await usual();
+    standIn.advance(2 * HOUR);
+    return { ...answer, headers };
+  });
+  const { resetsAt } = await refresh();
+  assert.equal(resetsAt - phone.sync.now(), 12 * HOUR);
+});
+
 test("maintenance, a moved endpoint or an unreadable reply keeps the account and its cache", async () => {
   const cases = [
     [{ status: 503, body: "" }, /maintenance/],
@@ -129,6 +141,19 @@ test("a damaged reply never takes away an offer that was saved", async () => {
   await refresh();
   assert.deepEqual({ ...(await saved()), unread: [] }, good);
   assert.deepEqual((await history())[0].offers, good.offers);
+});
+
+test("an empty store never replaces the offers that were saved for its rotation", async () => {
+  const { standIn, refresh, history } = await signedIn();
+  const { offers } = await refresh();
+  standIn.intercept(
+    /storefront/,
+    changing((wire) => (wire.SkinsPanelLayout.SingleItemStoreOffers = [])),
+  );
+  assert.deepEqual((await refresh()).offers, offers);
+  assert.deepEqual((await history())[0].offers, offers);
+  standIn.passReset();
+  assert.deepEqual((await refresh()).offers, []);
 });
 
 test("whatever a reply is mutated into, what was saved reopens", async () => {
