@@ -72,7 +72,9 @@ function revise(
     alert.stage === "done" ||
     (alert.stage !== "waiting" && !pendingIds.has(alert.id));
 
-  if (!draft && alert.endsAt < keepFrom) return null;
+  // Once the account is signed in again, its alert would only mislead.
+  if (!draft && (alert.kind === "signIn" || alert.endsAt < keepFrom))
+    return null;
   if (wasShown)
     return changed(alert, { stage: "done", endsAt: (draft ?? alert).endsAt });
   // One that ended before it could be sent stays in the app's list.

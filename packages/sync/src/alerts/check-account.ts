@@ -38,7 +38,7 @@ async function fetchStore(
   if (limit) throw limit;
   const asksAgain =
     !!saved &&
-    isPartial(saved) &&
+    (isPartial(saved) || saved.offers.length === 0) &&
     Math.abs(now - saved.fetchedAt) >= ASK_AGAIN_AFTER;
   const store = await refreshStore(sync, accountId, {
     force: force || asksAgain,

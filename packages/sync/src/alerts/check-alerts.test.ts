@@ -19,7 +19,7 @@ import { readWishlist } from "../wishlist/read-wishlist";
 import { setWished, wishlistRecord } from "../wishlist/wishlist";
 import { checkAlerts, checkInBackground } from "./check-alerts";
 import { updateAlerts } from "./raise-alerts";
-import { readChecks } from "./read-alerts";
+import { readAlerts, readChecks } from "./read-alerts";
 
 process.env.TZ = "UTC";
 
@@ -61,6 +61,20 @@ test("every account is checked, and its alert says whose it is", async () => {
   await user.check();
   assert.equal(user.shown("wish").length, 1);
   assert.match(user.shown("wish")[0].body, /\nDemo Alt#DEMO$/);
+});
+
+test("a store that is empty just after the reset is asked for again, and alerts", async () => {
+  const { user, standIn } = await wishedAndReset();
+  standIn.intercept(
+    STORE,
+    changing((reply) => (reply.SkinsPanelLayout.SingleItemStoreOffers = [])),
+    1,
+  );
+  await user.check();
+  assert.equal(user.shown("wish").length, 0);
+  user.pass(15 * MINUTE);
+  await user.check();
+  assert.equal(user.shown("wish").length, 1);
 });
 
 test("the first check after the reset fails, and the second alerts", async () => {
@@ -294,4 +308,19 @@ test("a sign-out is announced once, and ends that account's reminders", async ()
     "Sign in again: alerts have stopped",
   ]);
   assert.deepEqual(await phone.notifier.pending(), []);
+});
+
+test("signing in again takes the sign-in alert off the screen and the badge", async () => {
+  const { user, phone, standIn } = await wishedAndReset();
+  standIn.setFault("signed-out", true);
+  await user.check();
+  const [{ id }] = user.shown("signIn");
+  assert.ok(phone.notifier.tray.has(id));
+
+  standIn.setFault("signed-out", false);
+  await phone.signIn();
+  await user.check();
+  assert.equal(phone.notifier.tray.has(id), false);
+  const kinds = (await readAlerts(phone.sync)).map(({ kind }) => kind);
+  assert.equal(kinds.includes("signIn"), false);
 });
