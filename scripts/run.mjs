@@ -61,7 +61,10 @@ const commands = {
   inspect: () => node("tools/inspect/src/main.ts"),
   bench: () => node("tools/bench/src/main.ts"),
   test: () =>
-    run("turbo", ["run", "test", "--concurrency=1", "--continue", ...args]),
+    run("turbo", ["run", "test", "--concurrency=1", "--continue", ...args], {
+      // Tests spell out numbers and dates in English, whatever the machine's language.
+      env: { ...process.env, LC_ALL: "C.UTF-8" },
+    }),
   build: () => run("turbo", ["run", "build", "--concurrency=1", ...args]),
   check() {
     run("prettier", ["--check", "."]);

@@ -1,3 +1,6 @@
+// Screens show local days and times, which the tests spell out.
+process.env.TZ = "UTC";
+
 const COMPILED_FOR_TESTS = [
   "react-native",
   "@react-native",
