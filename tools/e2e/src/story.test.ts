@@ -6,6 +6,8 @@ import axe from "axe-core";
 
 import { openSite, withoutChromium } from "./harness/site";
 
+const SWIPE_STEPS = 20;
+
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 /** The size in a downloaded PNG's header, and how much of it is bright colour. */
@@ -30,17 +32,28 @@ async function download(page, start) {
   return { name: file.suggestedFilename(), size, lit };
 }
 
+/**
+ * Its events carry their own times. Otherwise, on a busy machine, the gesture
+ * has no speed and the carousel springs back.
+ */
 async function swipeLeft(page, target, distance) {
-  // A carousel takes gestures only once it has been laid out.
-  await page.waitForTimeout(1000);
+  await target.hover();
   const { x, y, width, height } = await target.boundingBox();
-  await page.mouse.move(x + width - 20, y + height / 2);
-  await page.mouse.down();
-  // With only a few steps, the gesture has no speed and the carousel springs back.
-  await page.mouse.move(x + width - 20 - distance, y + height / 2, {
-    steps: 30,
-  });
-  await page.mouse.up();
+  const devTools = await page.context().newCDPSession(page);
+  const start = Date.now();
+  const send = (type, step) =>
+    devTools.send("Input.dispatchMouseEvent", {
+      type,
+      x: x + width - 20 - (distance * step) / SWIPE_STEPS,
+      y: y + height / 2,
+      button: "left",
+      clickCount: 1,
+      timestamp: (start + step * 8) / 1000,
+    });
+  await send("mousePressed", 0);
+  for (let step = 1; step <= SWIPE_STEPS; step++)
+    await send("mouseMoved", step);
+  await send("mouseReleased", SWIPE_STEPS);
 }
 
 describe("stories and carousels", { skip: withoutChromium }, () => {
@@ -89,8 +102,9 @@ describe("stories and carousels", { skip: withoutChromium }, () => {
       .waitFor();
     await page.goto("/year");
     await page.getByText("1 of 4").waitFor();
-    await button(page, "Next card").click();
     await swipeLeft(page, page.getByTestId("story-room"), 260);
+    await page.getByText("2 of 4").waitFor();
+    await button(page, "Next card").click();
     await page.getByText("3 of 4").waitFor();
     const card = await download(page, () =>
       button(page, "Download image").click(),
