@@ -67,9 +67,14 @@ const AndroidWidget = {
   },
 };
 
+const WidgetAlarm = {
+  redrawAt: (name, time) => void (outside.androidAlarm = { name, time }),
+};
+
 /** Returns what is shown outside the app, kept current. */
 function linkGlanceModules() {
   globalThis.expo.modules.ExpoWidgets = { Widget, LiveActivityFactory };
+  globalThis.expo.modules.WidgetAlarm = WidgetAlarm;
   Object.assign(NativeModules, { WatchConnectivity, AndroidWidget });
   return Object.assign(outside, {
     widget: null,
@@ -78,12 +83,14 @@ function linkGlanceModules() {
     watchContext: null,
     watchActivatesAt: 0,
     androidWidget: null,
+    androidAlarm: null,
     androidHeight: 180,
   });
 }
 
 afterEach(() => {
   delete globalThis.expo.modules.ExpoWidgets;
+  delete globalThis.expo.modules.WidgetAlarm;
   delete NativeModules.WatchConnectivity;
   delete NativeModules.AndroidWidget;
 });

@@ -7,7 +7,7 @@ export const ACTIVITY_SPAN = 8 * HOUR;
 /** iOS allows an activity 4 KB of data, and room for this many skins. */
 const ACTIVITY_OFFERS = 4;
 
-/** When an iOS widget must be drawn: now, and as each thing that it shows ends. */
+/** When a widget must be drawn: now, and as each thing that it shows ends. */
 export function redrawTimes(
   { store, market, streak }: Glance,
   now: number,

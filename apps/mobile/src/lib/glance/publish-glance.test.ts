@@ -13,7 +13,11 @@ import { linkGlanceModules } from "@test/setup-glance";
 import { act, screen } from "expo-router/testing-library";
 
 import { EMPTY_GLANCE } from "@companion/core/glance/glance";
-import { ANDROID_WIDGET_TASK, STORE_LINK } from "@companion/core/glance/names";
+import {
+  ANDROID_WIDGET_TASK,
+  STORE_LINK,
+  WIDGET_NAME,
+} from "@companion/core/glance/names";
 import { HOUR } from "@companion/core/time";
 import {
   accountsRecord,
@@ -228,6 +232,23 @@ if (isIos) {
     expect(shown(outside)).toMatch(/^A new store is waiting/);
     for (const name of store.names) expect(shown(outside)).not.toContain(name);
     expect(phone.standIn.requests).toHaveLength(requests);
+  });
+
+  test("Android's widget has an alarm at each reset, set by the app and by its own task", async () => {
+    const outside = linkGlanceModules();
+    const { phone, accountId } = await usedPhone();
+    const { resetsAt } = await storeOf(phone.sync, accountId);
+    await runWidgetTask();
+    expect(outside.androidAlarm).toEqual({ name: WIDGET_NAME, time: resetsAt });
+
+    skipTime(resetsAt - Date.now());
+    await runWidgetTask();
+    expect(outside.androidAlarm.time).toBeGreaterThan(Date.now());
+
+    await launchApp();
+    const next = await storeOf(appSync(), accountId);
+    expect(next.resetsAt).toBeGreaterThan(resetsAt);
+    expect(outside.androidAlarm.time).toBe(next.resetsAt);
   });
 
   test("Android's task says to open the app when storage cannot be read", async () => {
