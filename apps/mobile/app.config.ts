@@ -24,6 +24,8 @@ export default {
   },
   android: {
     package: appId,
+    // A backup would hold only libraries' settings, such as pending alerts.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",
       monochromeImage: "./assets/mark.png",
@@ -48,6 +50,9 @@ export default {
       { icon: "./assets/notification.png", color: colors["accent-ink"] },
     ],
     "expo-background-task",
+    // The text is English, and a mirrored minimap would misplace its marks.
+    ["expo-localization", { supportsRTL: false }],
+    "./plugins/with-no-http-cache.js",
     "./plugins/with-storage-size.js",
     "./plugins/with-glance.js",
   ],

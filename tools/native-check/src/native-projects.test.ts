@@ -81,6 +81,13 @@ describe("the iOS project", () => {
     );
   });
 
+  test("turns the HTTP cache off before any request, in Swift that parses", () => {
+    const delegate = read("ios/CompanionTracker/AppDelegate.swift");
+    const start = delegate.slice(0, delegate.indexOf("startReactNative"));
+    const [line] = start.match(/URLCache\.shared = .*diskCapacity: 0\)/);
+    assert.ok(!parseSwift(line).hasError);
+  });
+
   test("opens the widgets' link", () => {
     assert.ok(
       phone.info.CFBundleURLTypes[0].CFBundleURLSchemes.includes(SCHEME),
@@ -134,6 +141,39 @@ describe("the Android project", () => {
       readFileSync(join(MODULES, worker), "utf8").includes(
         `"${ANDROID_WIDGET_TASK}"`,
       ),
+    );
+  });
+
+  test("links the widget's alarm, which is sent to the widget's receiver", async () => {
+    const alarm = libraries.find(({ name }) => name === "widget-alarm");
+    const source = readFileSync(
+      join(
+        alarm.folder,
+        "src/main/java/expo/modules/widgetalarm/WidgetAlarmModule.kt",
+      ),
+      "utf8",
+    );
+    const [, place] = source.match(
+      /"\$\{context\.packageName\}(.*)\$widgetName"/,
+    );
+    const [receiver] = (await readApplication()).receiver;
+    assert.equal(receiver.$["android:name"], place + WIDGET_NAME);
+    assert.ok(
+      read("android/app/build.gradle").includes(`namespace '${APP_ID}'`),
+    );
+  });
+
+  test("stays out of the phone's backups", async () => {
+    const { $ } = await readApplication();
+    assert.equal($["android:allowBackup"], "false");
+    // A transfer between phones ignores that setting, and follows these rules.
+    assert.match($["android:dataExtractionRules"], /secure_store/);
+  });
+
+  test("is not mirrored on a phone that reads right to left", () => {
+    assert.match(
+      read("android/app/src/main/res/values/strings.xml"),
+      /"ExpoLocalization_supportsRTL"[^>]*>false</,
     );
   });
 

@@ -11,6 +11,9 @@ import { openFiles } from "./files";
 import { openSecrets } from "./secrets";
 import { openStorage } from "./storage";
 
+/** Android's cache would keep a player's replies on disk. iOS has its cache turned off. */
+const NO_CACHE = Platform.OS === "android" && { "Cache-Control": "no-store" };
+
 /** `space` is "" for the player's own data, and a prefix that keeps a demo's apart. */
 export function devicePorts(space: string): Ports {
   return {
@@ -21,7 +24,8 @@ export function devicePorts(space: string): Ports {
     clock: systemClock,
     crypto: deviceCrypto,
     // Unlike React Native's own, this fetch can leave cookies and redirects alone.
-    fetch: (url, options) => fetch(url, options),
+    fetch: (url, options) =>
+      fetch(url, { ...options, headers: { ...options.headers, ...NO_CACHE } }),
     userAgent: `CompanionTracker/${APP_VERSION} (${Platform.OS}; unofficial, read-only)`,
     catalogUrl:
       process.env.EXPO_PUBLIC_CATALOG_URL ?? "https://valorant-api.com/v1",
