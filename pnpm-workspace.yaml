@@ -17,3 +17,6 @@ ignoredBuiltDependencies:
   - tree-sitter
   - tree-sitter-cli
   - tree-sitter-swift
+patchedDependencies:
+  # It keeps every styled view in memory after it unmounts.
+  react-native-css@3.0.7: patches/react-native-css@3.0.7.patch
