@@ -4,6 +4,7 @@ import globals from "globals";
 import tseslint from "typescript-eslint";
 
 import { borders } from "./borders.js";
+import { phone } from "./phone.js";
 
 export default [
   {
@@ -47,4 +48,5 @@ export default [
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   ...borders,
+  phone,
 ];

@@ -13,11 +13,17 @@ const asyncStorage = asModule({
   getAllKeys: () => device.phone.storage.getAllKeys(),
 });
 
+const keychainCall = (method) =>
+  jest.fn(async (key, value) => {
+    if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key: ${key}`);
+    return device.phone.secrets[method](key, value);
+  });
+
 const secureStore = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after first unlock, this device only",
-  getItemAsync: jest.fn((key) => device.phone.secrets.get(key)),
-  setItemAsync: jest.fn((key, value) => device.phone.secrets.set(key, value)),
-  deleteItemAsync: jest.fn((key) => device.phone.secrets.remove(key)),
+  getItemAsync: keychainCall("get"),
+  setItemAsync: keychainCall("set"),
+  deleteItemAsync: keychainCall("remove"),
 };
 
 // Files are keyed by their path below the app's own catalog folder.
