@@ -15,6 +15,10 @@ export function useConnectionWatch(): void {
   const { demo } = useRuntime();
 
   useEffect(() => {
+    // The system can mount the screens in the background, or unmount them there.
+    const isInFront = AppState.currentState !== "background";
+    if (isInFront !== focusManager.isFocused())
+      focusManager.setFocused(isInFront);
     const subscription = AppState.addEventListener("change", (state) =>
       focusManager.setFocused(state === "active"),
     );
