@@ -47,6 +47,12 @@ onEachDatabase((world) => {
     assert.equal(await world.dump(), "");
   });
 
+  test("a new identity's life is counted by the relay's clock", async () => {
+    world.offset = 1000 * DAY;
+    const ana = await world.player("Ana");
+    assert.deepEqual(await ana.friends(), []);
+  });
+
   test("a new name reaches friends, tidied and as plain text", async () => {
     const [ana, ben] = [await world.player("Ana"), await world.player()];
     await ben.pairWith(ana);

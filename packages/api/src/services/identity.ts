@@ -22,6 +22,9 @@ export async function createIdentity(
   await limitRate(context, "sign-ups");
   const identity = await context.signUp();
   await updateIdentity(context.db, identity.id, { name: displayName, isDemo });
+  // better-auth dates it by the machine's clock, and all else goes by the relay's.
+  const expiresAt = new Date(context.now.getTime() + IDENTITY_LIFETIME);
+  await extendIdentity(context.db, identity.id, expiresAt);
   return identity;
 }
 
