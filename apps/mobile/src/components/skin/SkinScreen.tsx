@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 
-import { useLocalSearchParams } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import * as v from "valibot";
 
+import { PlayerIdSchema } from "@companion/core/account";
 import CatalogProgress from "@/components/CatalogProgress";
 import Loading from "@/components/Loading";
 import Screen from "@/components/Screen";
@@ -16,6 +18,8 @@ import SkinSightings from "./SkinSightings";
 export default function SkinScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { skin, looks, isReward, isLoading } = useSkin(id);
+  // The id comes from a link. A skin's has the same form as a player's.
+  if (!v.is(PlayerIdSchema, id)) return <Redirect href="/" />;
   if (isLoading) {
     return (
       <Screen title="Skin">

@@ -230,3 +230,9 @@ test("Skin Detail marks an owned skin", async () => {
   expect(screen.getByText("Owned")).toBeOnTheScreen();
   expect(screen.getByText("Not seen yet")).toBeOnTheScreen();
 });
+
+test("a link that is not a skin's id leads to the Store, so nothing can be wished under it", async () => {
+  await usedPhone();
+  await launchApp("/skin/constructor");
+  expect(screen).toHavePathname("/");
+});
