@@ -23,6 +23,8 @@ async function enter(isDemo: boolean): Promise<void> {
 
 /** Reads what the first screen needs from the phone. It makes no one wait for a request. */
 export async function launch(): Promise<void> {
+  // Android builds the screens again when it recreates the activity. They keep their runtime.
+  if (useRuntimeState.getState().runtime) return;
   try {
     const { records } = await openRealSync();
     await enter(await records.read(demoIsOpenRecord));
