@@ -33,6 +33,9 @@ interface SiteOptions {
   folder?: string;
 }
 
+const OWN_ORIGIN_ONLY =
+  "default-src 'self' data: blob: 'unsafe-inline' 'unsafe-eval'";
+
 const notFound: RequestListener = (_, response) =>
   response.writeHead(404).end();
 
@@ -48,6 +51,8 @@ export async function openSite({
     "/relay": relay ?? notFound,
   };
   const server = createServer((request, response) => {
+    // The browser refuses any other host before it opens a connection.
+    response.setHeader("Content-Security-Policy", OWN_ORIGIN_ONLY);
     const mount = Object.entries(mounts).find(([prefix]) =>
       request.url?.startsWith(`${prefix}/`),
     );
