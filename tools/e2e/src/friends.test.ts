@@ -4,6 +4,7 @@ import { after, afterEach, before, describe, test } from "node:test";
 import { openStandInRelay } from "@companion/api/stand-in";
 import { listenerOf } from "@companion/api/testing/listener";
 
+import { testNow } from "./harness/clock";
 import { openSite, withoutChromium } from "./harness/site";
 
 const tap = (page, name) =>
@@ -20,7 +21,7 @@ describe("the relay's screens", { skip: withoutChromium }, () => {
   let relay, site;
 
   before(async () => {
-    relay = await openStandInRelay();
+    relay = await openStandInRelay({ clock: testNow });
     site = await openSite({ relay: listenerOf(relay) });
   });
   afterEach(async () => {

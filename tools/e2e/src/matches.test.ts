@@ -8,7 +8,8 @@ import { updateCatalog } from "@companion/sync/catalog/update-catalog";
 import { archivePhone } from "@companion/sync/demo/archive-phone";
 import { seedMatches } from "@companion/sync/demo/seed-matches";
 
-import { installDemo } from "../../bench/src/web/install";
+import { testNow } from "./harness/clock";
+import { asDemo, install } from "./harness/install";
 import { openSite, withoutChromium } from "./harness/site";
 
 const recordings = recordingsFromEnv();
@@ -26,13 +27,13 @@ async function siteFor(t, options) {
 /** A page whose demo has `count` matches at Riot, and whatever `prepare` adds. */
 async function pageWith(t, count, prepare, options) {
   const archive = await archivePhone(count, {
-    clock: Date.now,
+    clock: testNow,
     skinCount: undefined,
   });
   await updateCatalog(archive.phone.sync);
   await prepare(archive);
   const page = await (await siteFor(t)).newPage(options);
-  await installDemo(page, archive.phone);
+  await install(page, asDemo(archive.phone));
   return page;
 }
 

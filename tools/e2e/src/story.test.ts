@@ -92,14 +92,7 @@ describe("stories and carousels", { skip: withoutChromium }, () => {
   });
 
   test("a swipe changes which of the year's cards is shared", async () => {
-    const page = await site.newPage();
-    await page.clock.setSystemTime(Date.UTC(2026, 11, 15, 12));
-    await page.goto("/");
-    await button(page, "Try the demo").click();
-    await page
-      .getByText(/^(Select|Deluxe|Premium)$/)
-      .first()
-      .waitFor();
+    const page = await site.openDemo();
     await page.goto("/year");
     await page.getByText("1 of 4").waitFor();
     await swipeLeft(page, page.getByTestId("story-room"), 260);
@@ -136,7 +129,7 @@ describe("stories and carousels", { skip: withoutChromium }, () => {
       ["/streak", "Badges"],
       ["/missions", /^\d+ of 65$/],
       ["/story?kind=store", "My daily store"],
-      ["/year", /1 of 4|1 December/],
+      ["/year", "1 of 4"],
     ]) {
       await page.goto(route);
       await page.getByText(text).first().waitFor();

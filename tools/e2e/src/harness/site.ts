@@ -10,6 +10,7 @@ import type { Recordings } from "@companion/stand-in/replay/recordings";
 
 import { chromiumPath, launchBrowser } from "./browser";
 import { SITE_FOLDER } from "./build";
+import { SHIFT_DATE } from "./clock";
 
 /** For a test's `skip` option. */
 export const withoutChromium = chromiumPath ? false : "Chromium was not found";
@@ -31,6 +32,8 @@ interface SiteOptions {
   /** Answers /relay, with that prefix taken off. */
   relay?: RequestListener;
   folder?: string;
+  /** For timing. Otherwise a page's date is `testNow`. */
+  isRealTime?: boolean;
 }
 
 const OWN_ORIGIN_ONLY =
@@ -44,6 +47,7 @@ export async function openSite({
   recordings,
   relay,
   folder = SITE_FOLDER,
+  isRealTime = false,
 }: SiteOptions = {}): Promise<Site> {
   const files = sirv(folder, { single: true, etag: true });
   const mounts = {
@@ -73,6 +77,7 @@ export async function openSite({
       timezoneId: "UTC",
       ...options,
     });
+    if (!isRealTime) await page.addInitScript(SHIFT_DATE);
     page.on("pageerror", (error) =>
       problems.push(error.stack ?? error.message),
     );

@@ -1,12 +1,10 @@
 import type { Page } from "playwright-core";
 
-import type { Site } from "@companion/e2e/harness/site";
 import type { TestPhone } from "@companion/sync/demo/test-phone";
 
-const SLOWDOWN = 4;
 const BATCH = 200;
 
-/** Runs in the page. Scripts are text, so that the bench's compiler adds nothing to them. */
+/** Runs in the page. Scripts are text, so that tsx adds nothing to them. */
 const PUT = `([name, entries]) => new Promise((resolve, reject) => {
   const open = indexedDB.open("companion." + name);
   open.onupgradeneeded = () => open.result.createObjectStore("values");
@@ -17,13 +15,6 @@ const PUT = `([name, entries]) => new Promise((resolve, reject) => {
     write.onerror = () => reject(write.error);
   };
 })`;
-
-export async function slowPage(site: Site): Promise<Page> {
-  const page = await site.newPage();
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send("Emulation.setCPUThrottlingRate", { rate: SLOWDOWN });
-  return page;
-}
 
 type Databases = Record<string, [string, string][]>;
 
@@ -44,6 +35,7 @@ export function asDemo(phone: TestPhone): Databases {
   };
 }
 
+/** Puts them in the page's storage, as if the app had been in use that long. */
 export async function install(page: Page, databases: Databases): Promise<void> {
   await page.goto("/metadata.json");
   for (const [name, entries] of Object.entries(databases)) {
