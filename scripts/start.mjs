@@ -27,6 +27,8 @@ async function freePort(usual) {
 
 const env = { ...process.env, EXPO_UNSTABLE_HEADLESS: "1" };
 env.RELAY_PORT ??= await freePort(3000);
+// Its development secret is public, so it stays off the network unless a phone is pointed at it.
+if (!env.EXPO_PUBLIC_RELAY_URL) env.RELAY_HOST ??= "127.0.0.1";
 env.EXPO_PUBLIC_RELAY_URL ??= `http://localhost:${env.RELAY_PORT}`;
 
 const recordings = recordingsFromEnv();
