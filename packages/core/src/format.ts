@@ -3,27 +3,60 @@ import { localDay } from "./time";
 /** What stands for a figure that is undefined. */
 export const DASH = "–";
 
+/** How the phone writes dates and numbers. What is left out is the engine's choice. */
+interface Conventions {
+  locale?: string;
+  uses24Hours?: boolean | null;
+}
+
+let readConventions = (): Conventions => ({});
 // A formatter is slow to build on a phone, so each is built once, on first use.
-function once<T>(build: () => T): () => T {
-  let value: T | undefined;
-  return () => (value ??= build());
+let numberFormats: Intl.NumberFormat[] = [];
+let percentFormats: Intl.NumberFormat[] = [];
+const dateFormats = new Map<object, Intl.DateTimeFormat>();
+
+/** `read` is not called until something is formatted. */
+export function setConventions(read: () => Conventions): void {
+  let conventions: Conventions | undefined;
+  readConventions = () => (conventions ??= read());
+  numberFormats = [];
+  percentFormats = [];
+  dateFormats.clear();
 }
 
-function dateFormat(
+export function dateFormat(
   options: Intl.DateTimeFormatOptions,
-): (time: number) => string {
-  const format = once(() => new Intl.DateTimeFormat(undefined, options));
-  return (time) => format().format(time);
+): (time: number | Date) => string {
+  return (time) => {
+    let format = dateFormats.get(options);
+    if (!format) {
+      const { locale, uses24Hours } = readConventions();
+      // The phone's 24-hour switch overrides its locale, and Intl is not told of it.
+      const clock: Intl.DateTimeFormatOptions =
+        options.hour && typeof uses24Hours === "boolean"
+          ? { hourCycle: uses24Hours ? "h23" : "h12" }
+          : {};
+      format = new Intl.DateTimeFormat(locale, { ...options, ...clock });
+      dateFormats.set(options, format);
+    }
+    return format.format(time);
+  };
 }
 
-const numberFormats: Intl.NumberFormat[] = [];
-
-export function formatNumber(value: number | null, decimals = 0): string {
-  if (value === null) return DASH;
-  numberFormats[decimals] ??= new Intl.NumberFormat(undefined, {
+function numberFormat(
+  style: "decimal" | "percent",
+  decimals: number,
+): Intl.NumberFormat {
+  return new Intl.NumberFormat(readConventions().locale, {
+    style,
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
   });
+}
+
+export function formatNumber(value: number | null, decimals = 0): string {
+  if (value === null) return DASH;
+  numberFormats[decimals] ??= numberFormat("decimal", decimals);
   return numberFormats[decimals].format(value);
 }
 
@@ -36,7 +69,14 @@ export function formatSigned(value: number | null, decimals = 0): string {
 
 /** Takes a percent from 0 to 100. */
 export function formatPercent(value: number | null, decimals = 0): string {
-  return value === null ? DASH : `${formatNumber(value, decimals)}%`;
+  if (value === null) return DASH;
+  percentFormats[decimals] ??= numberFormat("percent", decimals);
+  return percentFormats[decimals].format(value / 100);
+}
+
+/** "−40%". */
+export function formatDiscount(percent: number): string {
+  return `−${formatPercent(percent)}`;
 }
 
 export function formatVP(amount: number): string {
@@ -48,7 +88,7 @@ export function plural(count: number, one: string, many = `${one}s`): string {
   return `${formatNumber(count)} ${count === 1 ? one : many}`;
 }
 
-export const formatTime = dateFormat({ hour: "2-digit", minute: "2-digit" });
+export const formatTime = dateFormat({ hour: "numeric", minute: "2-digit" });
 const formatDayOfYear = dateFormat({ day: "numeric", month: "short" });
 const formatFullDate = dateFormat({
   day: "numeric",

@@ -30,6 +30,21 @@ export function formatTimeLeft(ms: number): string {
   return `${minutes} min`;
 }
 
+/** "7 hours 42 minutes", for a screen reader. It changes only once a minute. */
+export function spokenTimeLeft(ms: number): string {
+  if (ms < MINUTE) return "under a minute";
+  const days = Math.floor(ms / DAY);
+  const counts = {
+    day: days,
+    hour: Math.floor((ms % DAY) / HOUR),
+    minute: days > 0 ? 0 : Math.floor((ms % HOUR) / MINUTE),
+  };
+  return Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => `${count} ${unit}${count === 1 ? "" : "s"}`)
+    .join(" ");
+}
+
 /** The date on the phone's calendar, as "2027-01-06". */
 export function localDay(time: number): string {
   const date = new Date(time);

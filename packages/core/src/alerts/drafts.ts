@@ -1,6 +1,6 @@
 import { accountName, type Account } from "../account";
 import { itemOf } from "../catalog/item";
-import { formatVP, plural } from "../format";
+import { formatDiscount, formatVP, plural } from "../format";
 import { liveMarket } from "../market/market";
 import { rotationNumber } from "../store/rotation";
 import { DAY, formatTimeLeft, HOUR } from "../time";
@@ -45,7 +45,8 @@ function offerAlerts(
 ): Content[] {
   const { skinId, place, costVP, discountPct, endsAt } = offer;
   const name = store.items[offer.offerId]?.name ?? "A wished skin";
-  const price = formatVP(costVP) + (discountPct ? ` (−${discountPct}%)` : "");
+  const price =
+    formatVP(costVP) + (discountPct ? ` (${formatDiscount(discountPct)})` : "");
   const period = place === "store" ? rotationNumber(endsAt) : place;
   const link = `/skin/${skinId}`;
   const { name: where, lastCall } = PLACES[place];

@@ -22,10 +22,19 @@ export function dailyTime(
   return Math.max(time, start + AFTER_RESET);
 }
 
-/** From 23:00 to 08:00, local time. */
+const NIGHT = { from: 23, until: 8 };
+
+/** By the phone's local time. */
 export function isNight(time: number): boolean {
   const hour = new Date(time).getHours();
-  return hour >= 23 || hour < 8;
+  return hour >= NIGHT.from || hour < NIGHT.until;
+}
+
+/** "23:00 to 8:00". */
+export function describeNight(): string {
+  return [NIGHT.from, NIGHT.until]
+    .map((hour) => describeDailyMinute(hour * 60))
+    .join(" to ");
 }
 
 /** Every half hour, as minutes past midnight. */

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { router } from "expo-router";
 
 import { ALERT_KINDS, KIND_LABELS } from "@companion/core/alerts/alert";
+import { describeNight } from "@companion/core/alerts/timing";
 import Row from "@/components/Row";
 import SwitchRow from "@/components/SwitchRow";
 import Text from "@/components/Text";
@@ -39,7 +40,7 @@ export default function AlertSettings(): ReactElement | null {
         onPress={() => router.navigate("/alerts")}
       />
       <Text size="caption" tone="muted">
-        From 23:00 to 08:00, notifications arrive silently.
+        {`From ${describeNight()}, notifications arrive silently.`}
       </Text>
     </View>
   );

@@ -112,7 +112,7 @@ test("Settings moves the daily notification, and turns it off", async () => {
     );
   await launchApp("/settings");
   await press(/Daily notification time/);
-  await press(/^09:30\sAM$/, "radio");
+  await press(/^0?9:30(\sAM)?$/, "radio");
   const times = reminders().map(({ at }) => new Date(at).toTimeString());
   expect(times.map((time) => time.slice(0, 5))).toEqual(Array(7).fill("09:30"));
   await press(/Daily store/, "switch");

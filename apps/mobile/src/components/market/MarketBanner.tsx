@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { router } from "expo-router";
 
 import { itemOf } from "@companion/core/catalog/item";
+import { formatPercent } from "@companion/core/format";
 import { biggestDiscount, liveMarket } from "@companion/core/market/market";
 import { formatTimeLeft } from "@companion/core/time";
 import type { CurrentStore } from "@companion/sync/store/records";
@@ -33,7 +34,7 @@ export default function MarketBanner({
     ),
   ).length;
   const facts = [
-    `Up to ${biggestDiscount(market.items)?.discountPct}% off`,
+    `Up to ${formatPercent(biggestDiscount(market.items)?.discountPct ?? null)} off`,
     wished > 0 && `${wished} on your wishlist`,
     `${formatTimeLeft(market.endsAt - now)} left`,
   ];

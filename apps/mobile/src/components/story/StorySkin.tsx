@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { Item } from "@companion/core/catalog/item";
-import { formatNumber, formatVP } from "@companion/core/format";
+import { formatDiscount, formatNumber, formatVP } from "@companion/core/format";
 import { colors, tierColor } from "@companion/ui/colors";
 
 import StoryBox from "./StoryBox";
@@ -39,7 +39,7 @@ export default function StorySkin({
             paddingHorizontal={size / 3}
           >
             <StoryText size={size * 0.9} medium>
-              {`−${discount.discountPct}%`}
+              {formatDiscount(discount.discountPct)}
             </StoryText>
           </StoryBox>
         )}

@@ -4,6 +4,7 @@ import { create } from "zustand";
 import type { Failure } from "@companion/core/failure";
 import { Sync } from "@companion/sync/sync";
 import type { Demo } from "@/lib/demo/open-demo";
+import { followPhoneConventions } from "@/lib/device/conventions";
 import { devicePorts } from "@/lib/device/ports";
 
 /** What the screens run on: the player's own data, or the demo's. */
@@ -30,6 +31,7 @@ export const useRuntimeState = create<RuntimeState>(() => ({
 export function openRealSync(): Promise<Sync> {
   const opened = useRuntimeState.getState().realSync;
   if (opened) return opened;
+  followPhoneConventions();
   const realSync = Sync.open(devicePorts("")).catch((error: unknown) => {
     useRuntimeState.setState({ realSync: null });
     throw error;
