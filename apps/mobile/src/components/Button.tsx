@@ -36,6 +36,8 @@ export default function Button({
     <Touchable
       onPress={() => onPress()}
       disabled={disabled || isBusy}
+      // Without a label, Android reads "busy" in place of the text, also afterwards.
+      aria-label={label}
       aria-busy={isBusy}
       className={`min-h-12 flex-row items-center justify-center gap-2 px-4 py-2 ${box} ${className}`}
     >

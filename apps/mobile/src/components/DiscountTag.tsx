@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { formatDiscount, formatPercent } from "@companion/core/format";
+
 import Text from "./Text";
 
 export default function DiscountTag({
@@ -9,8 +11,13 @@ export default function DiscountTag({
 }): ReactElement | null {
   if (percent <= 0) return null;
   return (
-    <Text size="small" medium className="bg-accent px-1.5">
-      {`−${percent}%`}
+    <Text
+      aria-label={`${formatPercent(percent)} off`}
+      size="small"
+      medium
+      className="bg-accent px-1.5"
+    >
+      {formatDiscount(percent)}
     </Text>
   );
 }

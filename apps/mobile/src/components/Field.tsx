@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { colors } from "@companion/ui/colors";
+import { useAnnouncement } from "@/lib/access/use-announcement";
 
 import Text from "./Text";
 
@@ -12,6 +13,7 @@ export default function Field({
   className = "",
   ...props
 }: TextInputProps & { label: string; error?: string | null }): ReactElement {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text size="small" tone="muted">

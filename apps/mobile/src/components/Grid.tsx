@@ -1,5 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 
 /** Two cards abreast, of equal height; one when the text is very large. */
 export default function Grid({
@@ -7,11 +9,11 @@ export default function Grid({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   return (
     <View className="-m-[5px] flex-row flex-wrap">
       {Children.map(children, (child) => (
-        <View className={`p-[5px] ${fontScale > 1.5 ? "w-full" : "w-1/2"}`}>
+        <View className={`p-[5px] ${isCramped ? "w-full" : "w-1/2"}`}>
           {child}
         </View>
       ))}

@@ -7,8 +7,13 @@ import Text from "./Text";
 
 export default function Loading({ label }: { label: string }): ReactElement {
   return (
-    <View className="items-center gap-3 py-16">
-      <ActivityIndicator color={colors["accent-ink"]} aria-label={label} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      className="items-center gap-3 py-16"
+    >
+      <ActivityIndicator color={colors["accent-ink"]} aria-hidden />
       <Text size="small" tone="muted">
         {label}
       </Text>

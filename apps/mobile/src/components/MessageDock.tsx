@@ -1,39 +1,35 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { type ReactElement } from "react";
+import { View } from "react-native";
 
 import { useIsFocused } from "expo-router";
 
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { dismissMessage, useMessages } from "@/lib/messages/messages";
+import { useDismissal } from "@/lib/messages/use-dismissal";
 
 import Button from "./Button";
 import IconButton from "./IconButton";
 import Text from "./Text";
-
-const SHOWN_FOR = 7000;
 
 /** Shows the current message, on whichever screen is in front. */
 export default function MessageDock(): ReactElement | null {
   const isFocused = useIsFocused();
   const message = useMessages((state) => (isFocused ? state.message : null));
 
-  useEffect(() => {
-    if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(dismissMessage, SHOWN_FOR);
-    return () => clearTimeout(timer);
-  }, [message]);
+  const isCramped = useIsCramped();
+  useDismissal(message);
 
   if (!message) return null;
   const { text, isError, action } = message;
   return (
     <View
       role="status"
-      className="border-outline bg-raised flex-row items-center border-t py-1 pr-2 pl-5"
+      className="border-outline bg-raised flex-row flex-wrap items-center justify-end border-t py-1 pr-2 pl-5"
     >
       <Text
         size="small"
         tone={isError ? "loss" : "ink"}
-        className="flex-1 py-2"
+        className={isCramped && action ? "w-full pt-2 pr-3" : "flex-1 py-2"}
       >
         {text}
       </Text>

@@ -6,6 +6,7 @@ import { Carousel, type CarouselRef } from "react-native-reanimated-carousel";
 
 import IconButton from "@/components/IconButton";
 import Text from "@/components/Text";
+import { useAnnouncement } from "@/lib/access/use-announcement";
 
 export const PAGER_BAR_HEIGHT = 44;
 
@@ -32,6 +33,8 @@ export default function Pager<Item>({
   children(item: Item, index: number): ReactElement;
 }): ReactElement {
   const carousel = useRef<CarouselRef>(null);
+  const place = `${index + 1} of ${items.length}`;
+  const live = useAnnouncement(place);
   const move = (step: number): void => {
     const next = Math.min(Math.max(index + step, 0), items.length - 1);
     carousel.current?.scrollTo({ index: next, animated: true });
@@ -64,8 +67,8 @@ export default function Pager<Item>({
           tone={index > 0 ? "ink" : "muted"}
           onPress={() => move(-1)}
         />
-        <Text size="small" tone="muted" aria-live="polite">
-          {`${index + 1} of ${items.length}`}
+        <Text size="small" tone="muted" {...live}>
+          {place}
         </Text>
         <IconButton
           icon="chevron-right"

@@ -14,8 +14,12 @@ export default function Price({
   was?: number;
   unit?: "VP" | "KC";
 }): ReactElement {
+  const spoken =
+    was > amount
+      ? `${formatNumber(amount)} ${unit}, was ${formatNumber(was)}`
+      : undefined;
   return (
-    <Text medium>
+    <Text medium aria-label={spoken}>
       {formatNumber(amount)}
       <Text size="caption" tone="muted">
         {` ${unit}`}

@@ -5,6 +5,8 @@ import { useNow } from "@/lib/time/use-clock";
 
 import Notice from "./Notice";
 
+const REASON = "Riot asked the app to slow down.";
+
 /** Counts down Riot's wait, and retries when it ends. */
 export default function RateLimitNotice({
   retryAt,
@@ -24,7 +26,8 @@ export default function RateLimitNotice({
   return (
     <Notice
       icon="timer-sand"
-      text={`Riot asked the app to slow down. ${next}`}
+      text={`${REASON} ${next}`}
+      spokenText={`${REASON} It will try again shortly.`}
     />
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useIsCramped } from "@/lib/access/use-is-cramped";
+
 import Icon, { type IconName } from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -25,6 +27,8 @@ export default function Row({
   trailing?: ReactNode;
   onPress?(): void;
 }): ReactElement {
+  // Between a picture and a figure, large text would have no room.
+  const isStacked = useIsCramped() && Boolean(leading && trailing);
   const content = (
     <>
       {icon ? <Icon name={icon} tone="muted" size={22} /> : leading}
@@ -35,9 +39,12 @@ export default function Row({
             {detail}
           </Text>
         ) : null}
+        {isStacked && <View className="items-start">{trailing}</View>}
       </View>
-      {trailing ??
-        (onPress && <Icon name="chevron-right" tone="muted" size={22} />)}
+      {isStacked
+        ? null
+        : (trailing ??
+          (onPress && <Icon name="chevron-right" tone="muted" size={22} />))}
     </>
   );
   return onPress ? (

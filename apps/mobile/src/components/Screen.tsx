@@ -1,4 +1,4 @@
-import { use, type ReactElement, type ReactNode } from "react";
+import { use, type ReactElement, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,6 +18,7 @@ export default function Screen({
   scrolls = true,
   onRefresh,
   footer,
+  scrollRef,
   children,
 }: {
   title?: string;
@@ -26,6 +27,7 @@ export default function Screen({
   scrolls?: boolean;
   onRefresh?(): Promise<unknown>;
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }): ReactElement {
   const { demo } = useRuntime();
@@ -44,6 +46,7 @@ export default function Screen({
         <Text
           size="caption"
           tone="accent-ink"
+          maxFontSizeMultiplier={1.3}
           className="bg-accent-wash py-0.5 text-center"
         >
           {demo.standIn.recordings
@@ -58,6 +61,7 @@ export default function Screen({
           ) : null}
           {scrolls ? (
             <ScrollView
+              ref={scrollRef}
               contentContainerStyle={{ flexGrow: 1 }}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}

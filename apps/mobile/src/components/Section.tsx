@@ -7,10 +7,12 @@ import Text from "./Text";
 export default function Section({
   title,
   note,
+  spokenNote,
   children,
 }: {
   title: string;
   note?: string;
+  spokenNote?: string;
   children?: ReactNode;
 }): ReactElement {
   return (
@@ -20,7 +22,7 @@ export default function Section({
           {title}
         </Text>
         {note ? (
-          <Text size="small" tone="muted">
+          <Text size="small" tone="muted" aria-label={spokenNote}>
             {note}
           </Text>
         ) : null}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   View,
@@ -33,9 +34,13 @@ export default function Sheet({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="bg-scrim flex-1 justify-end">
+        <View
+          onAccessibilityEscape={onClose}
+          className="bg-scrim flex-1 justify-end"
+        >
           <Pressable
             accessible={false}
+            importantForAccessibility="no"
             tabIndex={-1}
             onPress={onClose}
             style={{ flex: 1, minHeight: top + 48 }}
@@ -47,7 +52,10 @@ export default function Sheet({
               </Text>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              tabIndex={Platform.OS === "web" ? 0 : undefined}
+            >
               <View
                 className="gap-3 px-5"
                 style={{ paddingBottom: bottom + 20 }}

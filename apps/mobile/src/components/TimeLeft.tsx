@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { formatTimeLeft } from "@companion/core/time";
+import { formatTimeLeft, spokenTimeLeft } from "@companion/core/time";
 import { useNow } from "@/lib/time/use-clock";
 
 import Text from "./Text";
@@ -15,7 +15,11 @@ export default function TimeLeft({
 }): ReactElement {
   const left = endsAt - useNow();
   return (
-    <Text size="small" tone="muted">
+    <Text
+      size="small"
+      tone="muted"
+      aria-label={left > 0 ? `${prefix} ${spokenTimeLeft(left)}` : undefined}
+    >
       {left > 0 ? `${prefix} ` : "Ended"}
       {left > 0 && (
         <Text size="small" medium>

@@ -1,3 +1,4 @@
+import { formatSigned } from "../format";
 import { IMMORTAL, LOWEST_TIER } from "./rank";
 import type { RrUpdate } from "./rr";
 
@@ -19,6 +20,12 @@ export interface RrTrend {
 
 const MARGIN = 10;
 const MOST_STEPS = 3;
+
+/** The line's shape in words, each figure measured from its start. */
+export function describeTrend({ points }: RrTrend): string {
+  const from = (value = 0): string => formatSigned(value - (points[0] ?? 0));
+  return `lowest ${from(Math.min(...points))}, highest ${from(Math.max(...points))}, now ${from(points.at(-1))}`;
+}
 
 /** Takes updates newest first. Null when there is no line to draw. */
 export function trendOf(updates: readonly RrUpdate[]): RrTrend | null {

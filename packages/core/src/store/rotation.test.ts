@@ -74,5 +74,5 @@ test("a card says when its skin was last seen", () => {
   });
   assert.equal(describeLastSighting(undefined, RESET), "first time");
   assert.equal(describeLastSighting(seen(1), RESET), "seen yesterday");
-  assert.equal(describeLastSighting(seen(41), RESET), "41 days ago");
+  assert.equal(describeLastSighting(seen(41), RESET), "seen 41 days ago");
 });

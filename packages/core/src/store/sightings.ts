@@ -33,12 +33,12 @@ export function countSightings(
   return sightings;
 }
 
-/** "first time", "seen yesterday" or "41 days ago", for an offer's card. */
+/** "first time", "seen yesterday" or "seen 41 days ago", for an offer's card. */
 export function describeLastSighting(
   earlier: Sighting | undefined,
   resetsAt: number,
 ): string {
   if (!earlier) return "first time";
   const days = rotationNumber(resetsAt) - rotationNumber(earlier.lastResetsAt);
-  return days === 1 ? "seen yesterday" : `${days} days ago`;
+  return days === 1 ? "seen yesterday" : `seen ${days} days ago`;
 }

@@ -6,12 +6,14 @@ import {
   REGION_NAMES,
   type Account,
 } from "@companion/core/account";
+import { formatNumber } from "@companion/core/format";
 import { rankName } from "@companion/core/match/labels";
 import IconButton from "@/components/IconButton";
 import Notice from "@/components/Notice";
 import Picture from "@/components/Picture";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { useAccountRank } from "@/lib/accounts/use-account-rank";
 import { useCatalogPart } from "@/lib/catalog/use-catalog";
 
@@ -31,6 +33,7 @@ export default function AccountCard({
   const names = useCatalogPart("game");
   const { rank, isLoading } = useAccountRank(account);
   const name = accountName(account);
+  const isCramped = useIsCramped();
   const noRank = isLoading ? "Loading rank…" : "Rank not available";
 
   return (
@@ -42,17 +45,21 @@ export default function AccountCard({
           onPress={onSwitch}
           className="flex-1 flex-row items-center gap-3 py-3 pl-3"
         >
-          <Picture
-            url={rank && names?.ranks[rank.tier]?.image}
-            width={40}
-            height={40}
-            placeholder="account-outline"
-          />
+          {!isCramped && (
+            <Picture
+              url={rank && names?.ranks[rank.tier]?.image}
+              width={40}
+              height={40}
+              placeholder="account-outline"
+            />
+          )}
           <View className="flex-1">
             <Text medium>{name}</Text>
             <Text size="small" tone={rank ? "ink" : "muted"}>
               {rank ? rankName(names, rank.tier) : noRank}
-              {rank && rank.tier > 0 ? ` · ${rank.rr} RR` : ""}
+              {rank && rank.tier > 0
+                ? ` · ${formatNumber(rank.rr)}\u00a0RR`
+                : ""}
             </Text>
             <Text size="caption" tone="muted">
               {isActive && (

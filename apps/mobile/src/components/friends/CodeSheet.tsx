@@ -22,7 +22,14 @@ export default function CodeSheet({
   return (
     <Sheet title="Your pairing code" onClose={onClose}>
       <View className="border-border bg-background items-center gap-1 border px-2 py-4">
-        <Text size="display" medium selectable className="text-center">
+        <Text
+          size="display"
+          medium
+          selectable
+          maxFontSizeMultiplier={1.3}
+          aria-label={[...code].join(" ")}
+          className="text-center"
+        >
           {formatCode(code)}
         </Text>
         <TimeLeft endsAt={expiresAt} prefix="Works once, for the next" />

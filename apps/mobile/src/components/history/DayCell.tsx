@@ -20,7 +20,8 @@ export default function DayCell({
   if (!date) return null;
   const { marked, selected, today } = marking;
   const label = [
-    dayLabel(date.dateString, today ? date.dateString : ""),
+    ...(today ? ["Today"] : []),
+    dayLabel(date.dateString, ""),
     marked ? "store saved" : "no store",
     ...(selected ? ["selected"] : []),
   ].join(", ");

@@ -50,7 +50,7 @@ export default function FlipCard({
     <Animated.View style={{ flexGrow: 1, transform: [{ scaleX: width }] }}>
       {isFaceDown && !isTurned ? (
         <Touchable
-          aria-label={`Reveal card ${position}`}
+          aria-label={`Tap to reveal card ${position}`}
           onPress={() => void reveal().catch(showFailure)}
           className="border-outline grow border"
         >

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { router } from "expo-router";
 
@@ -30,9 +31,9 @@ export default function MarketCard({
 }): ReactElement {
   const [isWished] = useWished(skin.id);
   const marks = [
-    isWished && "On wishlist",
-    hasBiggestDiscount && "Biggest %",
-    savesMost && "Saves most",
+    isWished && "On\u00a0wishlist",
+    hasBiggestDiscount && "Biggest\u00a0%",
+    savesMost && "Saves\u00a0most",
   ]
     .filter(Boolean)
     .join(" · ");
@@ -41,19 +42,17 @@ export default function MarketCard({
       skin={skin}
       isChecked={selection?.isSelected}
       onPress={selection?.toggle ?? (() => router.push(`/skin/${skin.id}`))}
-      top={
-        <>
-          <DiscountTag percent={offer.discountPct} />
-          <TierLabel tier={skin.tier} />
-        </>
-      }
+      top={<DiscountTag percent={offer.discountPct} />}
       note={marks}
     >
       <Price amount={offer.discountCost} was={offer.baseCost} />
       <Text size="caption" tone="muted">
         {`You save ${formatVP(saving(offer))}`}
       </Text>
-      <Affordability skinId={skin.id} costVP={offer.discountCost} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-1 pt-0.5">
+        <TierLabel tier={skin.tier} />
+        <Affordability skinId={skin.id} costVP={offer.discountCost} />
+      </View>
     </SkinCard>
   );
 }

@@ -42,7 +42,7 @@ test("acceptance check 3: an item at 1,775 down to 1,065 shows 40%", async () =>
   ).length;
   await press("Night Market is live");
   expect(cardOf(skins[0])).toHaveTextContent(
-    /−40%.*1,065 VP 1,775You save 710 VPAffordable/,
+    /−40%.*1,065 VP 1,775You save 710 VPPremiumAffordable/,
   );
   expect(cardOf(skins[1])).toHaveTextContent(/Biggest % · Saves most/);
   expect(
@@ -111,7 +111,7 @@ test("face-down cards name nothing until tapped, except a wished skin", async ()
     skins.map(({ name }) => screen.queryByText(name) !== null);
   expect(shown()).toEqual([true, true, false, false, false, true]);
   expect(cardOf(skins[5])).toHaveTextContent(/On wishlist/);
-  fireEvent.press(screen.getByLabelText("Reveal card 3"));
+  fireEvent.press(screen.getByLabelText("Tap to reveal card 3"));
   await wait();
   skipTime(7 * HOUR);
   await launchApp("/night-market");
@@ -127,7 +127,7 @@ test("the reveal is animated, unless the player asks for reduced motion", async 
     [4, false, 2],
   ]) {
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isReduced);
-    fireEvent.press(screen.getByLabelText(`Reveal card ${card}`));
+    fireEvent.press(screen.getByLabelText(`Tap to reveal card ${card}`));
     await wait();
     expect(timing).toHaveBeenCalledTimes(animations);
   }

@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 import { tabsOf, type MatchTab } from "@companion/core/match/tabs";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { useMatchView } from "@/lib/match/match-view";
 import { useTextRoom } from "@/lib/match/use-text-room";
 
@@ -27,6 +28,7 @@ const TABS: Record<
 export default function MatchTabs(): ReactElement {
   const { match } = useMatchView();
   const { isTight } = useTextRoom();
+  const isCramped = useIsCramped();
   const [current, setCurrent] = useState<MatchTab>("scoreboard");
   const { Content, label } = TABS[current];
   return (
@@ -39,7 +41,7 @@ export default function MatchTabs(): ReactElement {
         >
           <View
             role="tablist"
-            className={`grow flex-row justify-between ${isTight ? "px-2" : "px-4"}`}
+            className={`grow flex-row justify-between ${isTight ? "px-2" : "px-4"} ${isCramped ? "gap-2" : ""}`}
           >
             {tabsOf(match).map((tab) => (
               <Touchable

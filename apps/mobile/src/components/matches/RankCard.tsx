@@ -9,6 +9,7 @@ import { netRr, rrText, rrTone } from "@companion/core/rank/rr";
 import Card from "@/components/Card";
 import Picture from "@/components/Picture";
 import Text from "@/components/Text";
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { useRank } from "@/lib/matches/use-rank";
 
 import RrChart from "./RrChart";
@@ -30,11 +31,14 @@ export default function RankCard({ names }: { names: Names }): ReactElement {
   const { rank, updates, hasFailed } = useRank();
   const trend = trendOf(updates);
   const net = netRr(updates);
+  const isCramped = useIsCramped();
   const waiting = hasFailed ? "Rank not available" : "Fetching your rank…";
   return (
     <Card className="gap-2 p-3">
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <View className="grow basis-40 flex-row items-center gap-2.5">
+        <View
+          className={`grow flex-row items-center gap-2.5 ${isCramped ? "basis-full" : "basis-40"}`}
+        >
           <Picture
             url={rank && names?.ranks[rank.tier]?.image}
             width={40}
@@ -57,7 +61,12 @@ export default function RankCard({ names }: { names: Names }): ReactElement {
           )}
         </View>
         {trend && net !== null && (
-          <View className="items-end">
+          <View
+            accessible
+            className={
+              isCramped ? "flex-row items-baseline gap-2" : "items-end"
+            }
+          >
             <Text size="small" medium tone={rrTone(net)}>
               {rrText(net)}
             </Text>

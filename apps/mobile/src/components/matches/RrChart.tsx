@@ -11,6 +11,7 @@ import Svg, {
 
 import { plural } from "@companion/core/format";
 import { rankName, type Names } from "@companion/core/match/labels";
+import { describeTrend } from "@companion/core/rank/ladder";
 import type { RrTrend } from "@companion/core/rank/ladder";
 import { colors } from "@companion/ui/colors";
 import { fonts } from "@companion/ui/fonts";
@@ -43,7 +44,7 @@ export default function RrChart({
     <View
       accessible
       role="img"
-      aria-label={`Chart of your RR over its last ${plural(last, "change")}`}
+      aria-label={`Chart of your RR over its last ${plural(last, "change")}: ${describeTrend(trend)}`}
       style={{ height: HEIGHT }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >

@@ -22,7 +22,7 @@ export default function SearchScreen(): ReactElement {
       <View className="gap-1.5 px-5 pb-1.5">
         <Field
           label="Skin name"
-          placeholder="Any words, in any order"
+          placeholder="Any of its words"
           value={query}
           onChangeText={setQuery}
           maxLength={LONGEST_QUERY}

@@ -39,7 +39,8 @@ async function submitRiotPage(phone, player = phone.standIn.player(0)) {
 }
 
 const offerCount = () =>
-  screen.queryAllByText(/^(first time|seen yesterday|\d+ days ago)$/).length;
+  screen.queryAllByText(/^(first time|seen yesterday|seen \d+ days ago)$/)
+    .length;
 
 test("acceptance check 1: a fresh sign-in shows four offers, a countdown and one account", async () => {
   const phone = await newPhone();

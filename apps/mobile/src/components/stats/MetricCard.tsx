@@ -7,11 +7,13 @@ import Text from "@/components/Text";
 export default function MetricCard({
   label,
   value,
+  spokenValue = value,
   tone,
   isLarge = false,
 }: {
   label: string;
   value: string;
+  spokenValue?: string;
   tone?: Tone;
   isLarge?: boolean;
 }): ReactElement {
@@ -19,7 +21,7 @@ export default function MetricCard({
     <Card
       accessible
       role="group"
-      aria-label={`${label}: ${value}`}
+      aria-label={`${label}: ${spokenValue}`}
       className="min-h-16 flex-1 px-3 py-2.5"
     >
       <Text size="caption" tone="muted">

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 
 /** Metric cards abreast; one above another when the text is very large. */
 export default function MetricRow({
@@ -7,10 +9,8 @@ export default function MetricRow({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   return (
-    <View className={`gap-2 ${fontScale > 1.3 ? "" : "flex-row"}`}>
-      {children}
-    </View>
+    <View className={`gap-2 ${isCramped ? "" : "flex-row"}`}>{children}</View>
   );
 }

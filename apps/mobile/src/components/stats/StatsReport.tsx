@@ -14,7 +14,7 @@ import {
   mapOf,
   type Names,
 } from "@companion/core/match/labels";
-import { tallyText } from "@companion/core/matches/tally";
+import { spokenTally, tallyText } from "@companion/core/matches/tally";
 import { rrTone } from "@companion/core/rank/rr";
 import type { Stats } from "@companion/core/stats/stats";
 import Section from "@/components/Section";
@@ -22,6 +22,10 @@ import Section from "@/components/Section";
 import BestRow from "./BestRow";
 import MetricCard from "./MetricCard";
 import MetricRow from "./MetricRow";
+
+function spokenRun(length: number, result: "win" | "loss"): string {
+  return `${plural(length, result, result === "win" ? "wins" : "losses")} in a row`;
+}
 
 export default function StatsReport({
   stats,
@@ -37,6 +41,7 @@ export default function StatsReport({
       <Section
         title={plural(stats.matches, "match", "matches")}
         note={tallyText(stats.tally)}
+        spokenNote={spokenTally(stats.tally)}
       >
         <MetricRow>
           <MetricCard
@@ -94,14 +99,19 @@ export default function StatsReport({
                 ? `${current.length} ${current.result === "win" ? "W" : "L"}`
                 : DASH
             }
+            spokenValue={
+              current ? spokenRun(current.length, current.result) : undefined
+            }
             tone={current?.result}
           />
           <MetricCard
             label="Best"
+            spokenValue={spokenRun(runs.longestWin, "win")}
             value={runs.longestWin ? `${runs.longestWin} W` : DASH}
           />
           <MetricCard
             label="Worst"
+            spokenValue={spokenRun(runs.longestLoss, "loss")}
             value={runs.longestLoss ? `${runs.longestLoss} L` : DASH}
           />
         </MetricRow>

@@ -35,8 +35,8 @@ test("acceptance check 4: matches at 20/10, 10/0 and 5/15 show a K/D of 1.40", a
     "Net RR: +26",
     "Avg. gain: +21.5",
     "Avg. loss: −17.0",
-    "Current: 2 W",
-    "Worst: 1 L",
+    "Current: 2 wins in a row",
+    "Worst: 1 loss in a row",
   );
 });
 

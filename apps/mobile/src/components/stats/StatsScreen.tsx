@@ -11,6 +11,7 @@ import NoMatches from "@/components/matches/NoMatches";
 import SyncFailure from "@/components/matches/SyncFailure";
 import SyncProgressBar from "@/components/matches/SyncProgressBar";
 import Screen from "@/components/Screen";
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { useCatalogPart } from "@/lib/catalog/use-catalog";
 import {
   useArchiveSync,
@@ -34,6 +35,15 @@ export default function StatsScreen(): ReactElement {
   const names = useCatalogPart("game");
   const { data: stats, error, refetch } = useStats(range, mode);
   const hasAny = Boolean(useStats(20, null).data);
+  const isCramped = useIsCramped();
+  const modeSelect = (
+    <FilterSelect
+      field="mode"
+      filter={{ ...NO_FILTER, mode }}
+      names={names}
+      onChange={(filter) => setMode(filter.mode)}
+    />
+  );
   const widen = {
     label: "Show the last 20 in all modes",
     onPress() {
@@ -47,12 +57,7 @@ export default function StatsScreen(): ReactElement {
       title="Stats"
       actions={
         <>
-          <FilterSelect
-            field="mode"
-            filter={{ ...NO_FILTER, mode }}
-            names={names}
-            onChange={(filter) => setMode(filter.mode)}
-          />
+          {!isCramped && modeSelect}
           <AccountButton />
         </>
       }
@@ -60,6 +65,7 @@ export default function StatsScreen(): ReactElement {
       onRefresh={archive.refresh}
     >
       <View className="flex-row flex-wrap gap-x-2">
+        {isCramped && modeSelect}
         {RANGES.map(({ value, label }) => (
           <Chip
             key={value}

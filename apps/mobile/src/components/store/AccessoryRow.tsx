@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { router } from "expo-router";
 
@@ -16,6 +16,7 @@ export default function AccessoryRow({
 }: {
   store: CurrentStore;
 }): ReactElement {
+  const width = 144 * Math.max(useWindowDimensions().fontScale, 1);
   return (
     <Section title="Accessories">
       {store.accessories.length === 0 ? (
@@ -35,7 +36,8 @@ export default function AccessoryRow({
                 <Touchable
                   key={itemId}
                   onPress={() => router.push("/accessories")}
-                  className="border-border bg-card w-36 gap-1 border p-3"
+                  className="border-border bg-card gap-1 border p-3"
+                  style={{ width }}
                 >
                   <ItemArt item={item} height={64} />
                   <Text size="small" className="grow">

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { formatCountdown, SECOND } from "@companion/core/time";
+import { formatCountdown, SECOND, spokenTimeLeft } from "@companion/core/time";
 import Text from "@/components/Text";
 import { useNow } from "@/lib/time/use-clock";
 
@@ -13,7 +13,15 @@ export default function ResetClock({
 }): ReactElement {
   const left = resetsAt - useNow(SECOND);
   return (
-    <View accessible role="timer">
+    <View
+      accessible
+      role="timer"
+      aria-label={
+        left > 0
+          ? `New offers in ${spokenTimeLeft(left)}`
+          : "Expired. A new store is waiting"
+      }
+    >
       <Text size="caption" tone="muted">
         {left > 0 ? "New offers in" : "A new store is waiting"}
       </Text>

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useRef, type ReactElement } from "react";
+import { View, type ScrollView } from "react-native";
 
 import { router } from "expo-router";
 
@@ -29,11 +29,13 @@ export default function StoreScreen(): ReactElement {
   const account = useAccount();
   const store = useStore();
   const { failure, refresh } = useStoreRequest();
+  const scroller = useRef<ScrollView>(null);
   const needsRegion = account.region === null;
 
   return (
     <Screen
       title="Store"
+      scrollRef={scroller}
       onRefresh={refresh}
       actions={
         <>
@@ -72,7 +74,11 @@ export default function StoreScreen(): ReactElement {
         <Row
           icon="flask-outline"
           title="Demo controls"
-          onPress={() => router.push("/demo")}
+          onPress={() => {
+            // What the controls change is at the top.
+            scroller.current?.scrollTo({ y: 0, animated: false });
+            router.push("/demo");
+          }}
         />
       )}
     </Screen>

@@ -13,7 +13,12 @@ export default function WalletBalances(): ReactElement | null {
   const wallet = useWallet();
   if (!wallet) return null;
   return (
-    <View accessible className="shrink grow items-end pb-1">
+    <View
+      accessible
+      role="group"
+      aria-label={`You have ${formatNumber(wallet.vp)} VP, ${formatNumber(wallet.radianite)} Radianite and ${formatNumber(wallet.kingdomCredits)} Kingdom Credits`}
+      className="shrink grow items-end pb-1"
+    >
       <Text size="small">
         {formatNumber(wallet.vp)}
         {unit("VP")}

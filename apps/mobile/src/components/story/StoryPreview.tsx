@@ -8,9 +8,12 @@ const BORDERS = 2;
 /** A story drawn as large as fits the room. */
 export default function StoryPreview({
   room,
+  isAside,
   children,
 }: {
   room: { width: number; height: number };
+  /** Waiting beside the screen, where a screen reader should not find it. */
+  isAside?: boolean;
   children: ReactNode;
 }): ReactElement {
   const unit = Math.min(
@@ -18,7 +21,7 @@ export default function StoryPreview({
     (room.height - BORDERS) / STORY_GRID.height,
   );
   return (
-    <View className="flex-1 items-center justify-center">
+    <View aria-hidden={isAside} className="flex-1 items-center justify-center">
       <View className="border-outline border">
         <CanvasContext value={{ unit }}>{children}</CanvasContext>
       </View>

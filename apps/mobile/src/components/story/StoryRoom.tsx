@@ -11,7 +11,7 @@ export default function StoryRoom({
   return (
     <View
       testID="story-room"
-      className="mx-3 mb-2 flex-1"
+      className="mx-5 mb-2 flex-1"
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen beneath another is laid out with no size.
         if (layout.height > 0) setRoom(layout);

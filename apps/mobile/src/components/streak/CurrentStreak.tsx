@@ -25,7 +25,7 @@ export default function CurrentStreak({
       >
         <Icon name="fire" tone="warning" size={48} />
         <View className="flex-1">
-          <Text size="display" medium>
+          <Text size="display" medium maxFontSizeMultiplier={1.3}>
             {plural(count, "day")}
           </Text>
           <Text size="small">{`Best: ${plural(best, "day")}`}</Text>

@@ -9,6 +9,7 @@ import ItemArt from "@/components/ItemArt";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import Wash from "@/components/Wash";
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 
 /** A skin in a list. It opens Skin Detail, and ends in a button of its own. */
 export default function SkinLine({
@@ -27,6 +28,7 @@ export default function SkinLine({
   children: ReactNode;
 }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   const artWidth = width / fontScale < 360 ? 60 : 88;
   return (
     <View
@@ -42,7 +44,7 @@ export default function SkinLine({
           <Text medium>{skin.name}</Text>
           {children}
         </View>
-        <ItemArt item={skin} width={artWidth} height={48} />
+        {!isCramped && <ItemArt item={skin} width={artWidth} height={48} />}
       </Touchable>
       {button}
     </View>

@@ -65,8 +65,11 @@ export default function ReviewCards({
             height={height - PAGER_BAR_HEIGHT}
             itemWidth={width}
           >
-            {({ story }) => (
-              <StoryPreview room={{ width, height: height - PAGER_BAR_HEIGHT }}>
+            {({ story }, position) => (
+              <StoryPreview
+                room={{ width, height: height - PAGER_BAR_HEIGHT }}
+                isAside={position !== index}
+              >
                 {story}
               </StoryPreview>
             )}

@@ -1,4 +1,4 @@
-import { DASH } from "@companion/core/format";
+import { DASH, plural } from "@companion/core/format";
 import type { BuyType } from "@companion/core/match/economy";
 import type { Side } from "@companion/core/match/sides";
 
@@ -21,6 +21,10 @@ export function teamName(isOwn: boolean): string {
 /** "8–4". */
 export function tally(won: number, lost: number): string {
   return `${won}${DASH}${lost}`;
+}
+
+export function spokenDuel(won: number, lost: number): string {
+  return `${plural(won, "kill")} and ${plural(lost, "death")}`;
 }
 
 export function tallyTone(won: number, lost: number): "win" | "loss" | "muted" {

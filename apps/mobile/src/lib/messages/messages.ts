@@ -1,6 +1,7 @@
 import { create } from "zustand";
 
 import { toFailure } from "@companion/core/failure";
+import { announce } from "@/lib/access/use-announcement";
 
 export interface Message {
   text: string;
@@ -15,6 +16,7 @@ export const useMessages = create<{ message: Message | null }>(() => ({
 /** Docks a message at the bottom of the screen, in place of the last one. */
 export function showMessage(message: Message): void {
   useMessages.setState({ message });
+  announce(message.text);
 }
 
 export function dismissMessage(): void {

@@ -2,36 +2,35 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { DuelRow } from "@companion/core/match/duels";
+import { agentName } from "@companion/core/match/labels";
 import Card from "@/components/Card";
 import Text from "@/components/Text";
 import { useMatchView } from "@/lib/match/match-view";
 import { useTextRoom } from "@/lib/match/use-text-room";
-import { tally } from "@/lib/match/words";
+import { spokenDuel } from "@/lib/match/words";
 
 import AgentPortrait from "../AgentPortrait";
 import DuelCells from "./DuelCells";
 
 export default function DuelGrid({ rows }: { rows: DuelRow[] }): ReactElement {
-  const { viewer, nameOf } = useMatchView();
+  const { viewer, names, nameOf } = useMatchView();
   const { isTight } = useTextRoom();
   const nameColumn = { width: isTight ? 64 : 96 };
   return (
-    <Card className="py-2">
+    <Card testID="duel-matrix" className="py-2">
       <View aria-hidden className="flex-row px-2 pb-1">
         <View style={nameColumn} />
         {rows[0]?.duels.map(({ opponent }) => (
-          <View
-            key={opponent.seat}
-            className="flex-1 items-center gap-0.5 px-0.5"
-          >
+          <View key={opponent.seat} className="flex-1 items-center gap-0.5">
             <AgentPortrait agentId={opponent.agentId} />
             <Text
               size="caption"
               tone="muted"
               numberOfLines={1}
+              maxFontSizeMultiplier={1}
               className="max-w-full"
             >
-              {nameOf(opponent)}
+              {agentName(names, opponent.agentId)}
             </Text>
           </View>
         ))}
@@ -41,7 +40,7 @@ export default function DuelGrid({ rows }: { rows: DuelRow[] }): ReactElement {
           key={player.seat}
           accessible
           role="img"
-          aria-label={`${nameOf(player)}: ${duels.map(({ opponent, won, lost }) => `${tally(won, lost)} against ${nameOf(opponent)}`).join(", ")}`}
+          aria-label={`${nameOf(player)}: ${duels.map(({ opponent, won, lost }) => `${spokenDuel(won, lost)} against ${nameOf(opponent)}`).join(". ")}`}
           className={`flex-row items-center px-2 ${player.seat === viewer.seat ? "bg-accent-wash" : ""}`}
         >
           <View
@@ -49,7 +48,12 @@ export default function DuelGrid({ rows }: { rows: DuelRow[] }): ReactElement {
             style={nameColumn}
           >
             {!isTight && <AgentPortrait agentId={player.agentId} size={24} />}
-            <Text size="caption" numberOfLines={1} className="flex-1">
+            <Text
+              size="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              className="flex-1"
+            >
               {nameOf(player)}
             </Text>
           </View>

@@ -5,8 +5,9 @@ import { formatNumber } from "@companion/core/format";
 import type { Duel } from "@companion/core/match/duels";
 import { agentName } from "@companion/core/match/labels";
 import Text from "@/components/Text";
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { useMatchView } from "@/lib/match/match-view";
-import { tally, tallyTone } from "@/lib/match/words";
+import { spokenDuel, tally, tallyTone } from "@/lib/match/words";
 
 import AgentPortrait from "../AgentPortrait";
 
@@ -16,13 +17,12 @@ export default function DuelLine({
   duel: Duel;
 }): ReactElement {
   const { names, nameOf } = useMatchView();
+  const isCramped = useIsCramped();
   return (
     <View accessible className="flex-row items-center gap-2.5 px-3 py-2">
-      <AgentPortrait agentId={opponent.agentId} />
+      {!isCramped && <AgentPortrait agentId={opponent.agentId} />}
       <View className="flex-1">
-        <Text size="small" numberOfLines={1}>
-          {nameOf(opponent)}
-        </Text>
+        <Text size="small">{nameOf(opponent)}</Text>
         <Text size="caption" tone="muted">
           {dealt + taken > 0
             ? `${formatNumber(dealt)} dealt · ${formatNumber(taken)} taken`
@@ -30,7 +30,12 @@ export default function DuelLine({
         </Text>
       </View>
       <View className="items-center gap-1">
-        <Text size="small" medium tone={tallyTone(won, lost)}>
+        <Text
+          size="small"
+          medium
+          tone={tallyTone(won, lost)}
+          aria-label={spokenDuel(won, lost)}
+        >
           {tally(won, lost)}
         </Text>
         <View className="bg-raised h-1 w-16 flex-row">

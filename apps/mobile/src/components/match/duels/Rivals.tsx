@@ -7,6 +7,7 @@ import { colors } from "@companion/ui/colors";
 import Card from "@/components/Card";
 import Text from "@/components/Text";
 import Wash from "@/components/Wash";
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { useMatchView } from "@/lib/match/match-view";
 
 import AgentPortrait from "../AgentPortrait";
@@ -20,11 +21,14 @@ export default function Rivals({
   duels: Duel[];
 }): ReactElement {
   const { nameOf } = useMatchView();
+  const isCramped = useIsCramped();
   const [first] = duels;
   return (
     <Card accessible className="flex-row items-center gap-3 p-3">
       {first && <Wash color={colors["loss-wash"]} sideways />}
-      {first && <AgentPortrait agentId={first.opponent.agentId} size={44} />}
+      {first && !isCramped && (
+        <AgentPortrait agentId={first.opponent.agentId} size={44} />
+      )}
       <View className="flex-1">
         <Text
           size="caption"

@@ -20,6 +20,10 @@ const BOTTOM = 128;
 const HEIGHT = 146;
 const LABEL = { fontSize: 11, fontFamily: fonts.regular, fill: colors.muted };
 
+function spoken({ label, values }: Series): string {
+  return `${label}: ${values.map((value) => (value === null ? "none" : formatNumber(value))).join("; ")}`;
+}
+
 /** Credits by round: a bar for one series, and a level mark for the other. */
 export default function CreditsChart({
   bars,
@@ -44,7 +48,7 @@ export default function CreditsChart({
     <Card
       accessible
       role="img"
-      aria-label={`Chart of credits by round: ${bars.label} against ${marks.label}`}
+      aria-label={`Chart of credits by round. ${spoken(bars)}. ${spoken(marks)}`}
       className="gap-2 p-3"
     >
       <View className="flex-row">

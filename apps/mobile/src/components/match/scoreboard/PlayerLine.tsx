@@ -5,6 +5,8 @@ import { agentName, ordinal, rankName } from "@companion/core/match/labels";
 import type { ScoreLine } from "@companion/core/match/scoreboard";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
+import { phoneLabel } from "@/lib/access/phone-label";
+import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { useMatchView } from "@/lib/match/match-view";
 import { scoreColumns } from "@/lib/match/score-columns";
 import { useTextRoom } from "@/lib/match/use-text-room";
@@ -21,6 +23,7 @@ export default function PlayerLine({
 }): ReactElement {
   const { match, viewer, names, nameOf, viewAs } = useMatchView();
   const { scale, isTight } = useTextRoom();
+  const isCramped = useIsCramped();
   const { abreast, beneath } = scoreColumns(match.kind, isTight);
   const { player, place, party } = line;
   const isViewer = player.seat === viewer.seat;
@@ -45,7 +48,8 @@ export default function PlayerLine({
 
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(", ")}
+      aria-label={phoneLabel(spoken.filter(Boolean).join(", "))}
+      accessibilityHint="Shows the match from their side"
       onPress={() => viewAs(player.puuid)}
       className={`border-border flex-row items-center gap-2 border-t px-3 py-1.5 ${isViewer ? "bg-accent-wash" : ""}`}
     >
@@ -60,8 +64,8 @@ export default function PlayerLine({
           <Text
             size="small"
             medium={isViewer}
-            numberOfLines={1}
-            className="shrink grow basis-16"
+            numberOfLines={isCramped ? undefined : 1}
+            className={`shrink grow ${isCramped ? "basis-full" : "basis-16"}`}
           >
             {nameOf(player)}
           </Text>
@@ -69,6 +73,7 @@ export default function PlayerLine({
             {abreast.map(({ label, width, text }) => (
               <Text
                 key={label}
+                aria-label={`${label} ${text(line)}`}
                 size="small"
                 style={{ width: width * scale, textAlign: "right" }}
               >
