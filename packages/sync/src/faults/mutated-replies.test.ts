@@ -175,3 +175,17 @@ function testEach(replies, options, kind) {
 
 testEach(REPLIES, { skinCount: 20 }, "reply");
 testEach(GAME, { recordings }, "recording");
+
+test("a store whose countdown is stuck at zero does not replace yesterday's", async () => {
+  const stuck = (body) =>
+    body.replace(
+      /(OffersRemainingDurationInSeconds":)\d+/,
+      (_, name) => `${name}0`,
+    );
+  await survive(
+    await usedPhone({ skinCount: 20 }),
+    "/storefront/",
+    JOBS.store,
+    stuck,
+  );
+});

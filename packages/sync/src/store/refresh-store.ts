@@ -25,7 +25,10 @@ export async function archiveStorefronts(
     resetsAt,
     fetchedAt,
   }));
-  await storeHistory.put(records, accountId, snapshots);
+  // A wrong countdown could file today's store under a rotation that is over.
+  await storeHistory.put(records, accountId, snapshots, (saved, fetched) =>
+    fetched.fetchedAt < saved.resetsAt ? fetched : saved,
+  );
   await records.update(marketsRecord(accountId), (saved) =>
     storefronts.reduce(
       (markets, { nightMarket, fetchedAt }) =>
