@@ -2,6 +2,7 @@ import { authRoutes, submitLogin, type LoginResult } from "./auth/routes";
 import { CATALOG_HOST, catalogRoutes } from "./catalog/routes";
 import { answerGameCall } from "./game";
 import { dispatch, type Answer, type Request } from "./http";
+import type { MatchScript } from "./matches/script";
 import { makePlayers, type Player } from "./players";
 import { RECORDED_PLAYER, type Recordings } from "./replay/recordings";
 import { DAY, dayOf } from "./time";
@@ -23,6 +24,8 @@ export interface StandInState {
   faults: Fault[];
   /** Skin level ids that lead the daily store, by "puuid/day". */
   pinnedOffers: Record<string, string[]>;
+  /** Absent while the matches are the seeded ones. */
+  matches?: MatchScript;
 }
 
 export interface StandInOptions {

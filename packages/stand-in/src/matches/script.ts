@@ -12,12 +12,6 @@ export interface MatchScript {
   added: Record<string, Plan[]>;
 }
 
-declare module "../stand-in" {
-  interface StandInState {
-    matches?: MatchScript;
-  }
-}
-
 export function scriptOf({ state }: StandIn): MatchScript {
   return state.matches ?? { count: 120, keptSince: 0, added: {} };
 }
