@@ -88,6 +88,20 @@ test("the phone is asked for its conventions once, and only when they are needed
   assert.equal(read.mock.callCount(), 1);
 });
 
+test("times follow the phone into another time zone", (t) => {
+  const { TZ } = process.env;
+  t.after(() => {
+    if (TZ) process.env.TZ = TZ;
+    else delete process.env.TZ;
+  });
+  setConventions(() => ({ locale: "de-DE" }));
+  const times = ["UTC", "Asia/Tokyo"].map((zone) => {
+    process.env.TZ = zone;
+    return formatTime(Date.UTC(2027, 0, 6, 12));
+  });
+  assert.deepEqual(times, ["12:00", "21:00"]);
+});
+
 test("time left is spoken in whole words, to the minute", () => {
   assert.deepEqual(
     [59_000, MINUTE, 7 * HOUR + 42 * MINUTE + 18_000, 25 * HOUR + MINUTE].map(

@@ -14,6 +14,7 @@ let readConventions = (): Conventions => ({});
 let numberFormats: Intl.NumberFormat[] = [];
 let percentFormats: Intl.NumberFormat[] = [];
 const dateFormats = new Map<object, Intl.DateTimeFormat>();
+let builtAtOffset = 0;
 
 /** `read` is not called until something is formatted. */
 export function setConventions(read: () => Conventions): void {
@@ -28,6 +29,10 @@ export function dateFormat(
   options: Intl.DateTimeFormatOptions,
 ): (time: number | Date) => string {
   return (time) => {
+    // A formatter keeps the time zone in which it was built, and phones travel.
+    const offset = new Date().getTimezoneOffset();
+    if (offset !== builtAtOffset) dateFormats.clear();
+    builtAtOffset = offset;
     let format = dateFormats.get(options);
     if (!format) {
       const { locale, uses24Hours } = readConventions();
@@ -88,7 +93,13 @@ export function plural(count: number, one: string, many = `${one}s`): string {
   return `${formatNumber(count)} ${count === 1 ? one : many}`;
 }
 
-export const formatTime = dateFormat({ hour: "numeric", minute: "2-digit" });
+const formatClock = dateFormat({ hour: "numeric", minute: "2-digit" });
+
+/** "20:14" or "8:14 PM", which no line break parts. */
+export function formatTime(time: number): string {
+  return formatClock(time).replace(/ /g, "\u00a0");
+}
+
 const formatDayOfYear = dateFormat({ day: "numeric", month: "short" });
 const formatFullDate = dateFormat({
   day: "numeric",

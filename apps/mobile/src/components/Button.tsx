@@ -39,7 +39,7 @@ export default function Button({
       // Without a label, Android reads "busy" in place of the text, also afterwards.
       aria-label={label}
       aria-busy={isBusy}
-      className={`min-h-12 flex-row items-center justify-center gap-2 px-4 py-2 ${box} ${className}`}
+      className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 px-4 py-2 ${box} ${className}`}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[tone]} aria-hidden />

@@ -44,7 +44,7 @@ function codeFrom(pasted: string, attempt: Attempt): string {
   if (!code) {
     throw new Failure("invalid", {
       message:
-        "That is not the last page's address. It starts with localhost/redirect?",
+        "That is not the last page's address, which starts with “localhost/redirect”.",
     });
   }
   if (answer.get("state") !== attempt.state) throw otherAttempt();

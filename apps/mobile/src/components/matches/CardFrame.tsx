@@ -5,6 +5,7 @@ import { router } from "expo-router";
 
 import Touchable from "@/components/Touchable";
 import Wash from "@/components/Wash";
+import { phoneLabel } from "@/lib/access/phone-label";
 
 /** A row of the match list, which opens its match. */
 export default function CardFrame({
@@ -23,7 +24,7 @@ export default function CardFrame({
   return (
     <Touchable
       testID="match-row"
-      aria-label={spokenLabel}
+      aria-label={phoneLabel(spokenLabel)}
       onPress={() => router.push(`/match/${matchId}`)}
       className="border-border bg-card mb-2 flex-row items-center gap-3 border px-3 py-2.5"
     >

@@ -27,7 +27,7 @@ export default function RiotPage(): ReactElement {
             {new URL(address ?? url).host}
           </Text>
         </View>
-        <Text size="caption" tone="muted">
+        <Text size="small" tone="accent-ink" maxFontSizeMultiplier={1.3}>
           Tick “Stay signed in”, so that alerts keep working.
         </Text>
       </View>

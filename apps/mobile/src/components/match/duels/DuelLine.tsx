@@ -7,7 +7,7 @@ import { agentName } from "@companion/core/match/labels";
 import Text from "@/components/Text";
 import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { useMatchView } from "@/lib/match/match-view";
-import { spokenDuel, tally, tallyTone } from "@/lib/match/words";
+import { dotted, spokenDuel, tally, tallyTone } from "@/lib/match/words";
 
 import AgentPortrait from "../AgentPortrait";
 
@@ -24,9 +24,11 @@ export default function DuelLine({
       <View className="flex-1">
         <Text size="small">{nameOf(opponent)}</Text>
         <Text size="caption" tone="muted">
-          {dealt + taken > 0
-            ? `${formatNumber(dealt)} dealt · ${formatNumber(taken)} taken`
-            : agentName(names, opponent.agentId)}
+          {dotted(
+            agentName(names, opponent.agentId),
+            dealt + taken > 0 &&
+              `${formatNumber(dealt)}\u00a0dealt · ${formatNumber(taken)}\u00a0taken`,
+          )}
         </Text>
       </View>
       <View className="items-center gap-1">
