@@ -1,6 +1,6 @@
 import type { GameData } from "../catalog/catalog";
 import { itemOf, type Items } from "../catalog/item";
-import { formatNumber, formatVP, plural } from "../format";
+import { formatDiscount, formatNumber, formatVP, plural } from "../format";
 import { liveMarket } from "../market/market";
 import { rankName } from "../match/labels";
 import { LOWEST_TIER, type Rank } from "../rank/rank";
@@ -39,7 +39,7 @@ function dealOf(offer: MarketOffer, items: Items): Deal {
     name: itemOf(items, offer.skinLevelId).name,
     price: formatVP(offer.discountCost),
     basePrice: formatNumber(offer.baseCost),
-    discount: `−${offer.discountPct}%`,
+    discount: formatDiscount(offer.discountPct),
   };
 }
 
