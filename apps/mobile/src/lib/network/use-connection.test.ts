@@ -4,6 +4,8 @@ import { focusManager } from "@tanstack/react-query";
 import { launchApp, setAppState, usedPhone, wait } from "@test/app";
 import { renderRouter, screen } from "expo-router/testing-library";
 
+import { useRuntimeState } from "@/lib/runtime/runtime";
+
 /** Android destroys the activity and builds another, while the app's code lives on. */
 async function recreateActivity() {
   await setAppState("background");
@@ -15,10 +17,12 @@ async function recreateActivity() {
   await wait();
 }
 
-test("after Android recreates the activity, the app counts as in front", async () => {
+test("after Android recreates the activity, the app counts as in front and keeps its queries", async () => {
   await usedPhone();
   await launchApp();
+  const { queries } = useRuntimeState.getState().runtime;
   await recreateActivity();
+  expect(useRuntimeState.getState().runtime.queries).toBe(queries);
   expect(focusManager.isFocused()).toBe(true);
 });
 
