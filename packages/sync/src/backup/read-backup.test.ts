@@ -33,6 +33,10 @@ const REFUSED = {
   "a missing last line": [lines.slice(0, -1).join("\n"), "cut-short"],
   "a cut, then a line end": [`${text.slice(0, -300)}\n`, "cut-short"],
   "a missing line": [lines.toSpliced(-3, 1).join("\n"), "damaged"],
+  "a last line that is whole but wrong": [
+    text.replace(/}\n$/, ",}"),
+    "damaged",
+  ],
   "two backups in one file": [text + text, "damaged"],
   "a price that is text": [
     text.replace(/"costVP":\d+/, '"costVP":"1"'),
@@ -64,6 +68,16 @@ for (const [what, [content, cause]] of Object.entries(REFUSED)) {
     assert.equal(await causeOf(fileOf(content)), cause);
   });
 }
+
+test("a damaged backup's message names the line", async () => {
+  const { sync } = await TestPhone.create();
+  for (const line of [1, 4, lines.length]) {
+    const file = fileOf(lines.with(line - 1, `${lines[line - 1]},`).join("\n"));
+    await assert.rejects(importBackup(sync, file, { isDemo: false }), {
+      message: RegExp(`damaged at line ${line}\\.`),
+    });
+  }
+});
 
 test("a backup cut at any byte after its signature is refused as cut short", async () => {
   await fc.assert(

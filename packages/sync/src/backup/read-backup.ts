@@ -70,15 +70,19 @@ export async function readBackup(
       state = "entries";
       return;
     }
-    if (state !== "entries") throw refusal("damaged");
+    // After the header and the whole entries. Blank lines are not counted.
+    const damaged = (): Error =>
+      refusal("damaged", entries + (state === "ended" ? 3 : 2));
+    if (state !== "entries") throw damaged();
     const value = decodeLine(line);
     if (v.is(EndSchema, value)) {
-      if (value.entries !== entries) throw refusal("damaged");
+      if (value.entries !== entries) throw damaged();
       state = "ended";
       return;
     }
     const entry = entryOf(value, accountIds);
     if (!entry) {
+      if (/^{"entries".*}/.test(line)) throw damaged();
       // What follows tells damage from a cut.
       state = "broken";
       return;
