@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 
 import { act, renderRouter, screen } from "expo-router/testing-library";
 
+import { SECRET_MARK } from "@companion/stand-in/auth/tokens";
 import { updateCatalog } from "@companion/sync/catalog/update-catalog";
 import { TEST_START, TestPhone } from "@companion/sync/demo/test-phone";
 import { refreshStore } from "@companion/sync/store/refresh-store";
@@ -21,6 +22,13 @@ function forgetApp() {
   useMessages.setState(useMessages.getInitialState(), true);
 }
 
+/** Whatever a test does, no secret may be left outside the keychain. */
+function leaksOf({ storage, files, notifier }) {
+  return [...storage.values, ...files.values, ...notifier.scheduled]
+    .filter((entry) => JSON.stringify(entry).includes(SECRET_MARK))
+    .map(([key]) => key);
+}
+
 beforeEach(() => {
   AppState.currentState = "active";
   AppState.addEventListener = (_, listener) => {
@@ -32,6 +40,7 @@ beforeEach(() => {
 afterEach(() => {
   isMounted = false;
   forgetApp();
+  if (device.phone) expect(leaksOf(device.phone)).toEqual([]);
 });
 
 /** A fresh install, at `TEST_START` on Jest's fake clock. */

@@ -218,6 +218,7 @@ test("the same life finds a leak that is planted in each place", async () => {
       1,
     );
     await JOBS.catalog(sync);
+    // eslint-disable-next-line no-console -- The planted leak.
     console.warn(new Error("Failed", { cause: SECRET_MARK }));
     await sendFeedback(relay, `${SECRET_MARK} ${puuid}`, "1.0.0");
     mock.method(JOBS, "owned", () => Promise.reject(new Error(SECRET_MARK)));
