@@ -7,7 +7,7 @@ import { formatTimeLeft, HOUR, MINUTE } from "@companion/core/time";
 import type { Caller, Context } from "../context";
 import { countAttempt } from "../repositories/rate-limits";
 
-export const RATE_WINDOW = HOUR;
+const RATE_WINDOW = HOUR;
 
 /** Attempts per window. Many players can share an address, so it is allowed more. */
 export const RATE_LIMITS = {

@@ -4,7 +4,7 @@ import type { Draft } from "./alert";
 import type { AlertSettings } from "./settings";
 import { dailyTime } from "./timing";
 
-export const REMINDER_DAYS = 7;
+const REMINDER_DAYS = 7;
 
 /**
  * A plain reminder for each rotation after the last one that was fetched. They

@@ -3,7 +3,7 @@ import type { MatchDetail, Participant, Round } from "./match";
 import { opensHalf } from "./sides";
 import { countedRounds } from "./totals";
 
-export const BUY_TYPES = ["pistol", "eco", "half", "full"] as const;
+const BUY_TYPES = ["pistol", "eco", "half", "full"] as const;
 export type BuyType = (typeof BUY_TYPES)[number];
 
 export const ECO_BELOW = 1500;

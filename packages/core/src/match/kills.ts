@@ -6,7 +6,7 @@ import {
   type Seat,
 } from "./match";
 
-export const TRADE_WINDOW = 5000;
+const TRADE_WINDOW = 5000;
 
 /** False for a self kill and a team kill. */
 export function isEnemyKill(match: MatchDetail, kill: Kill): boolean {

@@ -4,7 +4,7 @@ import { nextReset, rotationNumber } from "../store/rotation";
 import { OfferSchema } from "../store/storefront";
 import { DAY } from "../time";
 
-export const SharedStoreSchema = v.object({
+const SharedStoreSchema = v.object({
   /** See `sharedDate`. */
   date: v.pipe(v.string(), v.isoDate()),
   offers: v.array(OfferSchema),

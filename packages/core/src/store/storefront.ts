@@ -7,7 +7,7 @@ export const OfferSchema = v.object({
   costVP: v.number(),
 });
 
-export const MarketOfferSchema = v.object({
+const MarketOfferSchema = v.object({
   skinLevelId: v.string(),
   baseCost: v.number(),
   /** The final price. */
@@ -22,7 +22,7 @@ export const NightMarketSchema = v.object({
   endsAt: v.number(),
 });
 
-export const BundleSchema = v.object({
+const BundleSchema = v.object({
   /** The catalog's id for the bundle. */
   id: v.string(),
   items: v.array(
@@ -40,7 +40,7 @@ export const BundleSchema = v.object({
   endsAt: v.number(),
 });
 
-export const AccessoryOfferSchema = v.object({
+const AccessoryOfferSchema = v.object({
   itemId: v.string(),
   kind: ItemKindSchema,
   costKC: v.number(),

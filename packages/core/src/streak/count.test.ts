@@ -5,7 +5,7 @@ import fc from "fast-check";
 import * as v from "valibot";
 
 import { DAY, HOUR, MINUTE } from "../time";
-import { countAt, countOpen } from "./count";
+import { breaksAt, countOpen } from "./count";
 import { daysToNextShield, pastRuns, recentDays } from "./history";
 import { anyDays, at, opens, SEEDED } from "./samples";
 import { NO_STREAK, StreakSchema } from "./streak";
@@ -113,12 +113,13 @@ test("setting the clock back by any amount adds nothing", () => {
   );
 });
 
-test("the count reads 0 exactly when an open would start over", () => {
+test("the streak breaks exactly when an open would start over", () => {
   fc.assert(
     fc.property(anyDays, fc.nat(6 * 24), (days, hours) => {
       const streak = opens(`${days}x`);
       const now = at(days.length, 0) + DAY + hours * HOUR;
-      assert.equal(countAt(streak, now) + 1, countOpen(streak, now).count);
+      const kept = now < breaksAt(streak) ? streak.count : 0;
+      assert.equal(kept + 1, countOpen(streak, now).count);
     }),
     SEEDED,
   );

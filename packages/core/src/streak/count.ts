@@ -77,8 +77,3 @@ export function countOpen(
 export function breaksAt({ lastResetCounted, shields }: Streak): number {
   return (lastResetCounted ?? 0) + (2 + shields) * DAY;
 }
-
-/** The count to show where the app is not open: 0 once the streak is lost. */
-export function countAt(streak: Streak, now: number): number {
-  return now < breaksAt(streak) ? streak.count : 0;
-}

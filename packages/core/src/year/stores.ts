@@ -1,11 +1,8 @@
-import { itemOf, type Item, type Items } from "../catalog/item";
+import { itemOf, type Items } from "../catalog/item";
+import { mostSeen, type SeenSkin } from "../history/most-seen";
 import { sum } from "../match/formulas";
-import { countSightings, type Sighting } from "../store/sightings";
+import { countSightings } from "../store/sightings";
 import type { Snapshot } from "../store/storefront";
-
-export interface SeenSkin extends Sighting {
-  skin: Item;
-}
 
 export interface StoreRecap {
   stores: number;
@@ -34,15 +31,8 @@ export function recapStores(
   history: Snapshot[],
   items: Items,
 ): StoreRecap | null {
-  const skins = new Map(Object.values(items).map((item) => [item.id, item]));
-  const skinIdOf = (id: string): string => itemOf(items, id).id;
-  const ever = countSightings(history, skinIdOf);
-  const seen = [...countSightings(snapshots, skinIdOf)]
-    .map(([id, sighting]) => ({
-      ...sighting,
-      skin: skins.get(id) ?? itemOf(items, id),
-    }))
-    .sort(byPrestige);
+  const seen = mostSeen(snapshots, items).sort(byPrestige);
+  const ever = countSightings(history, (id) => itemOf(items, id).id);
   if (seen.length === 0) return null;
   return {
     stores: snapshots.length,

@@ -15,7 +15,7 @@ import { fetchData, type CatalogSource } from "./source";
 /** A source may lack these. Without any other list, a download is not whole. */
 const OPTIONAL: ListName[] = ["flex", "missions", "queues"];
 
-export function compactCatalog(lists: RawLists): CatalogParts {
+function compactCatalog(lists: RawLists): CatalogParts {
   const parts = {
     ...compactSkins(lists, rewardIdsOf(lists.contracts)),
     extras: compactExtras(lists),

@@ -5,7 +5,7 @@ import path from "node:path";
 
 import type { Recordings } from "./recordings";
 
-export function openRecordings(folder: string): Recordings {
+function openRecordings(folder: string): Recordings {
   return {
     files: readdirSync(folder, { recursive: true, encoding: "utf8" })
       .filter((file) => file.endsWith(".json"))

@@ -84,7 +84,7 @@ export function skinsOf({ skinCount }: { skinCount: number }): WorldSkin[] {
 }
 
 /** Select and Deluxe skins have one look; dearer ones have four. */
-export function lookCount({ theme }: WorldSkin): number {
+function lookCount({ theme }: WorldSkin): number {
   return theme.tier.rank >= 2 ? 4 : 1;
 }
 

@@ -13,7 +13,7 @@ import { waitAtMost } from "./time-limit";
 
 const AT_ONCE = 5;
 /** A background run has 25 seconds. This leaves some for reminders and widgets. */
-export const BACKGROUND_LIMIT = 20 * SECOND;
+const BACKGROUND_LIMIT = 20 * SECOND;
 
 interface CheckOptions {
   notifier?: Notifier;

@@ -24,7 +24,7 @@ type Ledger = RecordRef<Alert[]>;
 
 const PARKED_FOR = 3650 * DAY;
 /** iOS holds 64. The rest of the room is for alerts that are due at once. */
-export const MOST_PENDING = 48;
+const MOST_PENDING = 48;
 /** This close to its time, a notification may be showing as it is sent again. */
 const TOO_CLOSE = 10 * MINUTE;
 
