@@ -82,19 +82,21 @@ export default function WelcomeScreen(): ReactElement {
         isBusy={toggleDemo.isPending}
         onPress={toggleDemo.mutate}
       />
-      {!isDemoTheOnlyWay && (
+      <View className="flex-row flex-wrap justify-center">
+        {!isDemoTheOnlyWay && (
+          <Button
+            variant="plain"
+            label="Import a backup"
+            isBusy={importProgress !== null}
+            onPress={importFile}
+          />
+        )}
         <Button
           variant="plain"
-          label="Import a backup"
-          isBusy={importProgress !== null}
-          onPress={importFile}
+          label="Legal and privacy notice"
+          onPress={() => router.push("/legal")}
         />
-      )}
-      <Button
-        variant="plain"
-        label="Legal and privacy notice"
-        onPress={() => router.push("/legal")}
-      />
+      </View>
     </Screen>
   );
 }
