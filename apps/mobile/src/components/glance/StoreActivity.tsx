@@ -19,7 +19,7 @@ import type { GlanceStore } from "@companion/core/glance/glance";
 import type { Look } from "@/lib/glance/look";
 
 /** The live activity and its Dynamic Island. It runs as text, like `StoreWidget`. */
-export default function StoreActivity(
+function StoreActivity(
   props: { store?: GlanceStore; look?: Look },
   environment: LiveActivityEnvironment,
 ): LiveActivityLayout {
@@ -94,3 +94,6 @@ export default function StoreActivity(
     ),
   };
 }
+
+// Apart from the function: in a debug build, one declared in its export throws at import.
+export default StoreActivity;

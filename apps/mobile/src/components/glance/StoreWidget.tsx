@@ -35,7 +35,7 @@ import type { Look } from "@/lib/glance/look";
  * that the widget's own process runs, where only its arguments and the names of
  * @expo/ui exist. Spreading is compiled to helpers that are not there either.
  */
-export default function StoreWidget(
+function StoreWidget(
   props: { glance?: Glance; look?: Look },
   environment: WidgetEnvironment,
 ): ReactElement {
@@ -157,3 +157,6 @@ export default function StoreWidget(
     </VStack>
   );
 }
+
+// Apart from the function: in a debug build, one declared in its export throws at import.
+export default StoreWidget;
