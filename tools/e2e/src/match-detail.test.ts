@@ -76,13 +76,16 @@ describe(
         );
         await board
           .getByRole("button", {
-            name: new RegExp(`^You,.*K/D/A ${kdaOf(own)},`),
+            name: new RegExp(`\\bYou .*K/D/A ${kdaOf(own)}\\b`),
           })
           .waitFor();
         assert.equal(await board.getByRole("button").count(), players.length);
         for (const player of players) {
-          const name = `K/D/A ${kdaOf(player)},`;
-          assert.ok(await board.getByRole("button", { name }).count(), name);
+          const name = new RegExp(`K/D/A ${kdaOf(player)}\\b`);
+          assert.ok(
+            await board.getByRole("button", { name }).count(),
+            name.source,
+          );
         }
 
         const tabs = TABS_BY_QUEUE[queue] ?? ALL_TABS;
