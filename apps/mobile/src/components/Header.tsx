@@ -33,7 +33,7 @@ export default function Header({
         size="title"
         medium
         maxFontSizeMultiplier={1.3}
-        className="shrink grow"
+        className="flex-1"
       >
         {title}
       </Text>

@@ -17,7 +17,7 @@ export default function WalletBalances(): ReactElement | null {
       accessible
       role="group"
       aria-label={`You have ${formatNumber(wallet.vp)} VP, ${formatNumber(wallet.radianite)} Radianite and ${formatNumber(wallet.kingdomCredits)} Kingdom Credits`}
-      className="shrink grow items-end pb-1"
+      className="max-w-full grow items-end pb-1"
     >
       <Text size="small">
         {formatNumber(wallet.vp)}

@@ -65,7 +65,7 @@ export default function PlayerLine({
             size="small"
             medium={isViewer}
             numberOfLines={isCramped ? undefined : 1}
-            className={`shrink grow ${isCramped ? "basis-full" : "basis-16"}`}
+            className={`grow ${isCramped ? "basis-full" : "basis-16"}`}
           >
             {nameOf(player)}
           </Text>
