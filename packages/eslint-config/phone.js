@@ -26,6 +26,10 @@ const UNSTYLED = [
 ];
 
 const ALIGNMENT = "/text-(left|center|right)/";
+const SHRINK_AND_GROW = "/(?=.*\\bshrink( |$))(?=.*\\bgrow( |$))/";
+
+const withText = (pattern) =>
+  `:matches(Literal[value=${pattern}], TemplateElement[value.raw=${pattern}])`;
 
 /** What passes in Jest and Chromium, and fails under Hermes or NativeWind's native half. */
 export const phone = {
@@ -68,8 +72,13 @@ export const phone = {
         message: "On a phone this component ignores classes. Use `style`.",
       },
       {
-        selector: `${classOn(["TextInput", "Field"])} :matches(Literal[value=${ALIGNMENT}], TemplateElement[value.raw=${ALIGNMENT}])`,
+        selector: `${classOn(["TextInput", "Field"])} ${withText(ALIGNMENT)}`,
         message: "On a phone this class throws on an input. Use `textAlign`.",
+      },
+      {
+        selector: `JSXAttribute[name.name="className"] ${withText(SHRINK_AND_GROW)}`,
+        message:
+          "On a phone a lone child with `shrink` and `grow` never wraps. Use `flex-1`, or `grow`.",
       },
     ],
   },
