@@ -52,6 +52,7 @@ export default {
     "expo-background-task",
     // The text is English, and a mirrored minimap would misplace its marks.
     ["expo-localization", { supportsRTL: false }],
+    "./plugins/with-fonts.js",
     "./plugins/with-no-http-cache.js",
     "./plugins/with-storage-size.js",
     "./plugins/with-glance.js",

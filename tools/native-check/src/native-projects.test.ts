@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { describe, test } from "node:test";
 
@@ -88,6 +88,17 @@ describe("the iOS project", () => {
     assert.ok(!parseSwift(line).hasError);
   });
 
+  test("builds the fonts in", () => {
+    const project = read("ios/CompanionTracker.xcodeproj/project.pbxproj");
+    assert.deepEqual(phone.info.UIAppFonts, [
+      "IBMPlexSans_400Regular.ttf",
+      "IBMPlexSans_500Medium.ttf",
+      "MaterialCommunityIcons.ttf",
+    ]);
+    for (const file of phone.info.UIAppFonts)
+      assert.ok(project.includes(`${file} in Resources`));
+  });
+
   test("opens the widgets' link", () => {
     assert.ok(
       phone.info.CFBundleURLTypes[0].CFBundleURLSchemes.includes(SCHEME),
@@ -161,6 +172,25 @@ describe("the Android project", () => {
     assert.ok(
       read("android/app/build.gradle").includes(`namespace '${APP_ID}'`),
     );
+  });
+
+  test("builds the fonts in, under the names that the screens use", () => {
+    const start = read(
+      "android/app/src/main/java/org/sample/tracker/MainApplication.kt",
+    );
+    const added = [
+      ...start.matchAll(/addCustomFont\(this, "(.+)", R\.font\.(\w+)\)/g),
+    ];
+    assert.deepEqual(
+      added.map(([, name]) => name),
+      ["IBMPlexSans-Regular", "IBMPlexSans-Medium", "material-community"],
+    );
+    for (const [, , family] of added) {
+      const [, file] = read(
+        `android/app/src/main/res/font/${family}.xml`,
+      ).match(/@font\/(\w+)/);
+      assert.ok(existsSync(join(folder, `src/main/res/font/${file}.ttf`)));
+    }
   });
 
   test("stays out of the phone's backups", async () => {
