@@ -38,7 +38,8 @@ async function pageWith(t, count, prepare, options) {
 }
 
 const rows = (page) => page.getByTestId("match-row").filter({ visible: true });
-const filled = (page) => page.getByRole("button", { name: / assists/ });
+const filled = (page) =>
+  page.getByRole("button", { name: /\d\/\d+\/\d| assists/ });
 const saving = (page) => page.getByText(/^Saving matches to this phone/);
 
 test("acceptance check 4: Stats shows a K/D of 1.40", { skip }, async (t) => {
@@ -97,7 +98,7 @@ test(
     });
     await page.goto("/matches");
     await filled(page).first().waitFor();
-    const oldest = page.getByRole("button", { name: /99 kills/ });
+    const oldest = page.getByRole("button", { name: /\b99(\/| kills)/ });
     await page.mouse.move(195, 500);
     for (let turns = 0; turns < 200 && !(await oldest.isVisible()); turns++) {
       await page.mouse.wheel(0, 1500);
