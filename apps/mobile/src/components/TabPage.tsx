@@ -11,12 +11,12 @@ export const IsTabContext = createContext(false);
 
 /** Native tabs all mount at launch. This holds a tab's content back until it is shown. */
 export default function TabPage({
-  content,
+  children,
 }: {
-  content(): ReactNode;
+  children: ReactNode;
 }): ReactElement {
   const isFocused = useIsFocused();
   const [wasShown, setWasShown] = useState(isFocused);
   if (isFocused && !wasShown) setWasShown(true);
-  return <IsTabContext value>{wasShown && content()}</IsTabContext>;
+  return <IsTabContext value>{wasShown && children}</IsTabContext>;
 }

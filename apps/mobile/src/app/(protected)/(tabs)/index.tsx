@@ -4,5 +4,9 @@ import StoreScreen from "@/components/store/StoreScreen";
 import TabPage from "@/components/TabPage";
 
 export default function StoreRoute(): ReactElement {
-  return <TabPage content={() => <StoreScreen />} />;
+  return (
+    <TabPage>
+      <StoreScreen />
+    </TabPage>
+  );
 }

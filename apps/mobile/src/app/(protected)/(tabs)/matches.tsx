@@ -4,5 +4,9 @@ import MatchesScreen from "@/components/matches/MatchesScreen";
 import TabPage from "@/components/TabPage";
 
 export default function MatchesRoute(): ReactElement {
-  return <TabPage content={() => <MatchesScreen />} />;
+  return (
+    <TabPage>
+      <MatchesScreen />
+    </TabPage>
+  );
 }

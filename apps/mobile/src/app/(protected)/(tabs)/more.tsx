@@ -4,5 +4,9 @@ import MoreScreen from "@/components/more/MoreScreen";
 import TabPage from "@/components/TabPage";
 
 export default function MoreRoute(): ReactElement {
-  return <TabPage content={() => <MoreScreen />} />;
+  return (
+    <TabPage>
+      <MoreScreen />
+    </TabPage>
+  );
 }

@@ -4,5 +4,9 @@ import StatsScreen from "@/components/stats/StatsScreen";
 import TabPage from "@/components/TabPage";
 
 export default function StatsRoute(): ReactElement {
-  return <TabPage content={() => <StatsScreen />} />;
+  return (
+    <TabPage>
+      <StatsScreen />
+    </TabPage>
+  );
 }

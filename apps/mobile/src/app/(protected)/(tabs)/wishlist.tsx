@@ -4,5 +4,9 @@ import TabPage from "@/components/TabPage";
 import WishlistScreen from "@/components/wishlist/WishlistScreen";
 
 export default function WishlistRoute(): ReactElement {
-  return <TabPage content={() => <WishlistScreen />} />;
+  return (
+    <TabPage>
+      <WishlistScreen />
+    </TabPage>
+  );
 }
