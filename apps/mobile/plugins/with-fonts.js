@@ -9,7 +9,7 @@ const PLEX = "@expo-google-fonts/ibm-plex-sans";
 const FILES = {
   [fonts.regular]: `${PLEX}/400Regular/IBMPlexSans_400Regular.ttf`,
   [fonts.medium]: `${PLEX}/500Medium/IBMPlexSans_500Medium.ttf`,
-  "material-community":
+  [fonts.icons]:
     "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf",
 };
 

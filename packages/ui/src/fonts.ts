@@ -2,4 +2,5 @@
 export const fonts = {
   regular: "IBMPlexSans-Regular",
   medium: "IBMPlexSans-Medium",
+  icons: "MaterialDesignIcons",
 } as const;

@@ -183,7 +183,7 @@ describe("the Android project", () => {
     ];
     assert.deepEqual(
       added.map(([, name]) => name),
-      ["IBMPlexSans-Regular", "IBMPlexSans-Medium", "material-community"],
+      ["IBMPlexSans-Regular", "IBMPlexSans-Medium", "MaterialDesignIcons"],
     );
     for (const [, , family] of added) {
       const [, file] = read(

@@ -1,10 +1,9 @@
-import type { ComponentProps, ReactElement } from "react";
-
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type { ReactElement } from "react";
 
 import { colors, type Tone } from "@companion/ui/colors";
+import { IconSet, type GLYPHS } from "@/lib/icons/icon-set";
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>["name"];
+export type IconName = keyof typeof GLYPHS;
 
 /** Decoration only: what it means is in the label beside or around it. */
 export default function Icon({
@@ -17,7 +16,7 @@ export default function Icon({
   size?: number;
 }): ReactElement {
   return (
-    <MaterialCommunityIcons
+    <IconSet
       name={name}
       size={size}
       color={colors[tone]}

@@ -1,15 +1,16 @@
 import { Platform } from "react-native";
 
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { launchApp, usedPhone, wait } from "@test/app";
 import { router } from "expo-router";
 import { act } from "expo-router/testing-library";
+
+import { IconSet } from "@/lib/icons/icon-set";
 
 import { TABS } from "./tabs";
 
 test("the five tabs' icons are drawn once on Android, and never on iOS", async () => {
   const draw = jest
-    .spyOn(MaterialCommunityIcons, "getImageSource")
+    .spyOn(IconSet, "getImageSource")
     .mockResolvedValue({ uri: "file:///cache/icon.png" });
   await usedPhone();
   await launchApp();

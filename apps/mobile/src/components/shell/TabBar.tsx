@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import type { ColorValue, ImageSourcePropType } from "react-native";
 
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { NativeTabs } from "expo-router/unstable-native-tabs";
 
 import { colors } from "@companion/ui/colors";
 import type { IconName } from "@/components/Icon";
 import { useUnseenAlertCount } from "@/lib/alerts/use-unseen-alerts";
+import { IconSet } from "@/lib/icons/icon-set";
 
 import { TABS } from "./tabs";
 
@@ -18,8 +18,7 @@ const drawnIcons = new Map<IconName, Promise<ImageSourcePropType | null>>();
 const ICONS = {
   getImageSource(name: IconName, size: number, color: ColorValue) {
     const icon =
-      drawnIcons.get(name) ??
-      MaterialCommunityIcons.getImageSource(name, size, color);
+      drawnIcons.get(name) ?? IconSet.getImageSource(name, size, color);
     drawnIcons.set(name, icon);
     return icon;
   },
