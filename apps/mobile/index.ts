@@ -1,4 +1,20 @@
-// These run at the top level, since the system may start the app with no screen.
+import "@expo/metro-runtime";
+import "@/globals.css";
+// These two run at the top level, since the system may start the app with no screen.
 import "@/lib/alerts/background-task";
 import "@/lib/glance/register-widget";
-import "expo-router/entry";
+
+import { isRunningInExpoGo, registerRootComponent } from "expo";
+import { preventAutoHideAsync, setOptions } from "expo-splash-screen";
+
+import Root from "@/components/shell/Root";
+import { openRealSync } from "@/lib/runtime/runtime";
+
+// Storage opens while React loads. Its next caller tries again if this fails.
+openRealSync().catch(() => {});
+
+void preventAutoHideAsync();
+// Android would fade the splash out over the drawn store for 400 ms.
+if (!isRunningInExpoGo()) setOptions({ duration: 0 });
+
+registerRootComponent(Root);

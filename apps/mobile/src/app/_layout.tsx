@@ -1,5 +1,3 @@
-import "@/globals.css";
-
 import type { ReactElement } from "react";
 
 import { DarkTheme, ThemeProvider } from "expo-router";

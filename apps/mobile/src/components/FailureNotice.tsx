@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 
 import { toFailure, type FailureKind } from "@companion/core/failure";
 import { useAnnouncement } from "@/lib/access/use-announcement";
+import { useIsInFront } from "@/lib/runtime/first-paint";
 
 import type { IconName } from "./Icon";
 import Notice from "./Notice";
@@ -22,7 +23,7 @@ export default function FailureNotice({
   error: unknown;
   onRetry(): void;
 }): ReactElement | null {
-  useAnnouncement(useIsFocused() && error ? toFailure(error).message : null);
+  useAnnouncement(useIsInFront() && error ? toFailure(error).message : null);
   if (!error) return null;
   const { kind, message, retryAt } = toFailure(error);
   if (retryAt) return <RateLimitNotice retryAt={retryAt} onRetry={onRetry} />;

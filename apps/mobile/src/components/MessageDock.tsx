@@ -1,11 +1,10 @@
 import { type ReactElement } from "react";
 import { View } from "react-native";
 
-import { useIsFocused } from "expo-router";
-
 import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { dismissMessage, useMessages } from "@/lib/messages/messages";
 import { useDismissal } from "@/lib/messages/use-dismissal";
+import { useIsInFront } from "@/lib/runtime/first-paint";
 
 import Button from "./Button";
 import IconButton from "./IconButton";
@@ -13,8 +12,8 @@ import Text from "./Text";
 
 /** Shows the current message, on whichever screen is in front. */
 export default function MessageDock(): ReactElement | null {
-  const isFocused = useIsFocused();
-  const message = useMessages((state) => (isFocused ? state.message : null));
+  const isInFront = useIsInFront();
+  const message = useMessages((state) => (isInFront ? state.message : null));
 
   const isCramped = useIsCramped();
   useDismissal(message);

@@ -1,4 +1,10 @@
-import { use, type ReactElement, type ReactNode, type Ref } from "react";
+import {
+  use,
+  useDeferredValue,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -19,6 +25,7 @@ export default function Screen({
   onRefresh,
   footer,
   scrollRef,
+  isEager = false,
   children,
 }: {
   title?: string;
@@ -28,10 +35,13 @@ export default function Screen({
   onRefresh?(): Promise<unknown>;
   footer?: ReactNode;
   scrollRef?: Ref<ScrollView>;
+  /** Otherwise a tap is answered with the header, and the content follows. */
+  isEager?: boolean;
   children: ReactNode;
 }): ReactElement {
   const { demo } = useRuntime();
   const isTab = use(IsTabContext);
+  const content = useDeferredValue(true, isEager) && children;
   const { top, bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   // On iOS a tab runs under the tab bar, and its inset includes the bar.
@@ -67,10 +77,10 @@ export default function Screen({
               refreshControl={refreshControl}
               tabIndex={Platform.OS === "web" ? 0 : undefined}
             >
-              <View className="grow gap-2.5 px-5 pb-6">{children}</View>
+              <View className="grow gap-2.5 px-5 pb-6">{content}</View>
             </ScrollView>
           ) : (
-            <View className="flex-1">{children}</View>
+            <View className="flex-1">{content}</View>
           )}
           <MessageDock />
           {footer ? (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
 import { tabsOf, type MatchTab } from "@companion/core/match/tabs";
@@ -30,7 +30,9 @@ export default function MatchTabs(): ReactElement {
   const { isTight } = useTextRoom();
   const isCramped = useIsCramped();
   const [current, setCurrent] = useState<MatchTab>("scoreboard");
-  const { Content, label } = TABS[current];
+  // The underline moves at once, and the tab's figures follow.
+  const { Content, label } = TABS[useDeferredValue(current)];
+  const content = useMemo(() => <Content />, [Content]);
   return (
     <>
       <View className="-mx-5 -my-1.5">
@@ -68,7 +70,7 @@ export default function MatchTabs(): ReactElement {
         </ScrollView>
       </View>
       <View role="tabpanel" aria-label={label} className="gap-2.5">
-        <Content />
+        {content}
       </View>
     </>
   );

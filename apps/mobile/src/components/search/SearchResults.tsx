@@ -9,6 +9,7 @@ import type { SkinFilter } from "@companion/core/search/skin-index";
 import EmptyState from "@/components/EmptyState";
 import List from "@/components/List";
 import Text from "@/components/Text";
+import { useAnnouncement } from "@/lib/access/use-announcement";
 import type { SkinSearch } from "@/lib/search/use-skin-search";
 
 import ResultRow from "./ResultRow";
@@ -23,6 +24,8 @@ export default function SearchResults({
   onClear(): void;
 }): ReactElement {
   const list = useRef<FlashListRef<Skin>>(null);
+  const count = plural(results.length, "skin");
+  const live = useAnnouncement(count);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filter]);
@@ -34,8 +37,8 @@ export default function SearchResults({
       keyExtractor={({ id }) => id}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
-        <Text size="small" tone="muted" aria-live="polite" className="pb-2">
-          {plural(results.length, "skin")}
+        <Text size="small" tone="muted" {...live} className="pb-2">
+          {count}
         </Text>
       }
       ListEmptyComponent={

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { toFailure } from "@companion/core/failure";
 import EmptyState from "@/components/EmptyState";
+import { useUncover } from "@/lib/runtime/first-paint";
 
 export default function CrashScreen({
   error,
@@ -11,6 +12,7 @@ export default function CrashScreen({
   error: Error;
   retry(): unknown;
 }): ReactElement {
+  useUncover();
   return (
     <View className="bg-background flex-1 justify-center px-5">
       <EmptyState

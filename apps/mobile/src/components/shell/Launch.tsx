@@ -3,7 +3,6 @@ import { Platform } from "react-native";
 
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
-import * as SplashScreen from "expo-splash-screen";
 
 import { fonts } from "@companion/ui/fonts";
 import { launch } from "@/lib/runtime/launch";
@@ -12,14 +11,12 @@ import { RuntimeContext } from "@/lib/runtime/use-runtime";
 
 import CrashScreen from "./CrashScreen";
 
-void SplashScreen.preventAutoHideAsync();
-
 const FONT_FILES = {
   [fonts.regular]: require("@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf"),
   [fonts.medium]: require("@expo-google-fonts/ibm-plex-sans/500Medium/IBMPlexSans_500Medium.ttf"),
 };
 
-/** Holds the splash until the saved store is in memory, then provides the runtime. */
+/** Draws nothing until the saved store is in memory, then provides the runtime. */
 export default function Launch({
   children,
 }: {
@@ -32,9 +29,6 @@ export default function Launch({
   const isReady = canDraw && !!(runtime ?? failure);
 
   useEffect(() => void launch(), []);
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
 
   if (!isReady) return null;
   if (!runtime) return <CrashScreen error={failure as Error} retry={launch} />;

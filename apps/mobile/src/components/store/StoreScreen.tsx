@@ -14,6 +14,7 @@ import Screen from "@/components/Screen";
 import RegionPicker from "@/components/sign-in/RegionPicker";
 import StreakBadge from "@/components/streak/StreakBadge";
 import { useAccount } from "@/lib/accounts/use-account";
+import { useIsFirstPaint } from "@/lib/runtime/first-paint";
 import { useRuntime } from "@/lib/runtime/use-runtime";
 import { useStore, useStoreRequest } from "@/lib/store/use-store";
 
@@ -26,6 +27,7 @@ import WalletBalances from "./WalletBalances";
 
 export default function StoreScreen(): ReactElement {
   const { demo } = useRuntime();
+  const isWhole = !useIsFirstPaint();
   const account = useAccount();
   const store = useStore();
   const { failure, refresh } = useStoreRequest();
@@ -35,11 +37,16 @@ export default function StoreScreen(): ReactElement {
   return (
     <Screen
       title="Store"
+      isEager
       scrollRef={scroller}
       onRefresh={refresh}
       actions={
         <>
-          <StreakBadge />
+          {isWhole && (
+            <View className="mr-1">
+              <StreakBadge />
+            </View>
+          )}
           {store && (
             <IconButton
               icon="share-variant"
@@ -59,18 +66,20 @@ export default function StoreScreen(): ReactElement {
       )}
       {needsRegion ? <RegionPicker /> : <StoreNotices />}
       {store ? (
+        <OfferGrid store={store} />
+      ) : (
+        !failure && !needsRegion && <Loading label="Fetching your store…" />
+      )}
+      {store && isWhole && (
         <>
-          <OfferGrid store={store} />
           <MarketBanner store={store} />
           <CatalogProgress />
           <PermissionCard />
           <BundleList store={store} />
           <AccessoryRow store={store} />
         </>
-      ) : (
-        !failure && !needsRegion && <Loading label="Fetching your store…" />
       )}
-      {demo && (
+      {demo && isWhole && (
         <Row
           icon="flask-outline"
           title="Demo controls"

@@ -26,8 +26,12 @@ export async function launch(): Promise<void> {
   // Android builds the screens again when it recreates the activity. They keep their runtime.
   if (useRuntimeState.getState().runtime) return;
   try {
-    const { records } = await openRealSync();
-    await enter(await records.read(demoIsOpenRecord));
+    const sync = await openRealSync();
+    const [isDemo] = await Promise.all([
+      sync.records.read(demoIsOpenRecord),
+      readLaunchRecords(sync),
+    ]);
+    await enter(isDemo);
   } catch (error) {
     useRuntimeState.setState({ failure: toFailure(error) });
   }
