@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from "react";
+import { useDeferredValue, useRef, type ReactElement } from "react";
 import { View, type ScrollView } from "react-native";
 
 import { router } from "expo-router";
@@ -27,7 +27,8 @@ import WalletBalances from "./WalletBalances";
 
 export default function StoreScreen(): ReactElement {
   const { demo } = useRuntime();
-  const isWhole = !useIsFirstPaint();
+  // The offers come first. The first paint never draws the rest.
+  const isWhole = useDeferredValue(!useIsFirstPaint(), false);
   const account = useAccount();
   const store = useStore();
   const { failure, refresh } = useStoreRequest();
