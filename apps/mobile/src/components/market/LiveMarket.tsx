@@ -1,4 +1,9 @@
-import { useState, type ReactElement } from "react";
+import {
+  useCallback,
+  useDeferredValue,
+  useState,
+  type ReactElement,
+} from "react";
 import { View } from "react-native";
 
 import { router } from "expo-router";
@@ -34,6 +39,13 @@ const ORDERS: Choice<MarketOrder>[] = [
   { value: "saving", label: "Saving" },
 ];
 
+const BELOW_CARDS = (
+  <>
+    <MarketSetting />
+    <PastMarkets />
+  </>
+);
+
 export default function LiveMarket({
   market,
   items,
@@ -47,12 +59,17 @@ export default function LiveMarket({
   const [order, setOrder] = useState<MarketOrder>("game");
   /** Null unless the player is adding cards up. */
   const [selected, setSelected] = useState<string[] | null>(null);
-  const toggle = (id: string): void =>
-    setSelected((ids) =>
-      ids?.includes(id)
-        ? ids.filter((other) => other !== id)
-        : [...(ids ?? []), id],
-    );
+  // The total shows at once, and the cards turn into checkboxes after it.
+  const isAdding = useDeferredValue(selected !== null);
+  const toggle = useCallback(
+    (id: string): void =>
+      setSelected((ids) =>
+        ids?.includes(id)
+          ? ids.filter((other) => other !== id)
+          : [...(ids ?? []), id],
+      ),
+    [],
+  );
 
   return (
     <Screen
@@ -105,19 +122,14 @@ export default function LiveMarket({
                 skin={itemOf(items, id)}
                 hasBiggestDiscount={offer === biggestDiscount(market.items)}
                 savesMost={offer === bestDeal(market.items)}
-                selection={
-                  selected && {
-                    isSelected: selected.includes(id),
-                    toggle: () => toggle(id),
-                  }
-                }
+                isSelected={isAdding ? !!selected?.includes(id) : undefined}
+                onToggle={toggle}
               />
             </FlipCard>
           );
         })}
       </Grid>
-      <MarketSetting />
-      <PastMarkets />
+      {BELOW_CARDS}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { router } from "expo-router";
@@ -15,19 +15,21 @@ import Text from "@/components/Text";
 import TierLabel from "@/components/TierLabel";
 import { useWished } from "@/lib/wishlist/use-wished";
 
-export default function MarketCard({
+function MarketCard({
   offer,
   skin,
   hasBiggestDiscount,
   savesMost,
-  selection,
+  isSelected,
+  onToggle,
 }: {
   offer: MarketOffer;
   skin: Item;
   hasBiggestDiscount: boolean;
   savesMost: boolean;
-  /** While cards are being added up, a tap selects instead of opening. */
-  selection: { isSelected: boolean; toggle(): void } | null;
+  /** Set while cards are being added up, when a tap selects instead of opening. */
+  isSelected: boolean | undefined;
+  onToggle(offerId: string): void;
 }): ReactElement {
   const [isWished] = useWished(skin.id);
   const marks = [
@@ -40,8 +42,12 @@ export default function MarketCard({
   return (
     <SkinCard
       skin={skin}
-      isChecked={selection?.isSelected}
-      onPress={selection?.toggle ?? (() => router.push(`/skin/${skin.id}`))}
+      isChecked={isSelected}
+      onPress={() =>
+        isSelected === undefined
+          ? router.push(`/skin/${skin.id}`)
+          : onToggle(offer.skinLevelId)
+      }
       top={<DiscountTag percent={offer.discountPct} />}
       note={marks}
     >
@@ -56,3 +62,5 @@ export default function MarketCard({
     </SkinCard>
   );
 }
+
+export default memo(MarketCard);

@@ -1,11 +1,11 @@
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import { Failure } from "@companion/core/failure";
 import { MINUTE, SECOND } from "@companion/core/time";
 import { syncMarksRecord } from "@companion/sync/matches/records";
 import type { SyncProgress } from "@companion/sync/matches/run";
 import { useAccount } from "@/lib/accounts/use-account";
+import { useIsShown } from "@/lib/network/use-is-shown";
 import { useRecord } from "@/lib/records/use-record";
 import { useSync } from "@/lib/runtime/use-runtime";
 
@@ -34,7 +34,7 @@ export function useArchiveSync(): ArchiveSync {
   const canAsk = canAskRiot(account);
   const { error } = useQuery({
     ...archiveQuery(sync, account.id),
-    enabled: useIsFocused() && canAsk,
+    enabled: useIsShown() && canAsk,
     refetchInterval: 3 * MINUTE,
   });
   const marks = useRecord(syncMarksRecord(account.id));

@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import { isBehind, type Rank } from "@companion/core/rank/rank";
 import type { RrUpdate } from "@companion/core/rank/rr";
@@ -8,6 +7,7 @@ import { refreshRank } from "@companion/sync/matches/rank";
 import { rankRecord, rrUpdates } from "@companion/sync/matches/records";
 import { readLatestRr } from "@companion/sync/matches/rr";
 import { useAccount } from "@/lib/accounts/use-account";
+import { useIsShown } from "@/lib/network/use-is-shown";
 import { useRecord } from "@/lib/records/use-record";
 import { useSaved } from "@/lib/records/use-saved";
 import { useSync } from "@/lib/runtime/use-runtime";
@@ -39,7 +39,7 @@ export function useRank(): {
       refreshRank(sync, id, {
         force: Boolean(rank && newest && isBehind(rank, newest)),
       }),
-    enabled: useIsFocused() && canAskRiot(account) && rank !== undefined,
+    enabled: useIsShown() && canAskRiot(account) && rank !== undefined,
     staleTime: MINUTE,
   });
   return { rank, updates, hasFailed: isError || !canAskRiot(account) };
