@@ -16,7 +16,7 @@ import {
 
 /** From a fresh install, through the demo. */
 export const STOPS: Stop[] = [
-  stop("Welcome", "Try the demo", open("/")),
+  stop("Welcome", "Try the demo", open("/welcome")),
   stop("Legal", /private/, tap("Legal and privacy")),
   stop(
     "Store",

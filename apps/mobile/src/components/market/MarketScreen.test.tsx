@@ -34,8 +34,9 @@ const cardOf = (skin) =>
 
 test("acceptance check 3: an item at 1,775 down to 1,065 shows 40%", async () => {
   const { phone, skins } = await withMarket();
+  skipTime(HOUR / 2);
   await launchApp();
-  expect(screen.getByText(/Up to 43% off · 11 d 14 h left/)).toBeOnTheScreen();
+  expect(screen.getByText(/Up to 43% off · 11 d 13 h left/)).toBeOnTheScreen();
   await wait(60_000);
   const sent = phone.standIn.requests.filter(({ url }) =>
     url.pathname.startsWith("/store"),
