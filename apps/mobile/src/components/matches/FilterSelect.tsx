@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 
 import type { Names } from "@companion/core/match/labels";
 import type { MatchFilter } from "@companion/core/matches/filter";
@@ -9,7 +9,7 @@ import { FILTER_WORDS } from "./filter-words";
 import FilterChoices from "./FilterChoices";
 
 /** Like `Select`, but its choices are read only once it is opened. */
-export default function FilterSelect({
+function FilterSelect({
   field,
   filter,
   names,
@@ -49,3 +49,5 @@ export default function FilterSelect({
     </>
   );
 }
+
+export default memo(FilterSelect);

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { formatNumber, plural } from "@companion/core/format";
@@ -27,7 +27,7 @@ function detailOf({ peakTier, placementsLeft }: Rank, names: Names): string {
   return parts.filter(Boolean).join(" · ") || "Play Competitive to get a rank";
 }
 
-export default function RankCard({ names }: { names: Names }): ReactElement {
+function RankCard({ names }: { names: Names }): ReactElement {
   const { rank, updates, hasFailed } = useRank();
   const trend = trendOf(updates);
   const net = netRr(updates);
@@ -80,3 +80,5 @@ export default function RankCard({ names }: { names: Names }): ReactElement {
     </Card>
   );
 }
+
+export default memo(RankCard);

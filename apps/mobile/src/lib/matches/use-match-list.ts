@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 
 import type { UseQueryResult } from "@tanstack/react-query";
 
@@ -25,29 +25,27 @@ export function useMatchList(): {
   showMore(): void;
 } {
   const { id } = useAccount();
-  const [{ filter, limit }, setView] = useState({
-    filter: NO_FILTER,
-    limit: PAGE_SIZE,
-  });
-  // The limit is no part of the key, so the rows stay while the next page is read.
+  const [filter, setFilter] = useState(NO_FILTER);
+  // No part of the key or the state, so asking for a page renders nothing until it is read.
+  const limit = useRef(PAGE_SIZE);
   const list = useSaved(
     ["match-list", id, filter],
     [matchRows.scope(id), rrUpdates.scope(id)],
-    (sync) => readMatchList(sync, id, filter, limit),
+    (sync) => readMatchList(sync, id, filter, limit.current),
   );
-  const { refetch, data } = list;
-  useEffect(() => {
-    if (limit > PAGE_SIZE) void refetch();
-  }, [limit, refetch]);
 
   return {
     list,
     filter,
-    setFilter: (next) => setView({ filter: next, limit: PAGE_SIZE }),
+    setFilter: useCallback((next) => {
+      limit.current = PAGE_SIZE;
+      setFilter(next);
+    }, []),
     showMore() {
-      const shown =
-        data?.entries.filter(({ kind }) => kind === "match").length ?? 0;
-      if (data?.hasMore) setView({ filter, limit: shown + PAGE_SIZE });
+      if (!list.data?.hasMore) return;
+      const shown = list.data.entries.filter(({ kind }) => kind === "match");
+      limit.current = shown.length + PAGE_SIZE;
+      void list.refetch();
     },
   };
 }
