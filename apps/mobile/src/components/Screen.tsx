@@ -41,7 +41,8 @@ export default function Screen({
 }): ReactElement {
   const { demo } = useRuntime();
   const isTab = use(IsTabContext);
-  const content = useDeferredValue(true, isEager) && children;
+  const isFilled = useDeferredValue(true, isEager);
+  const content = isFilled && children;
   const { top, bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   // On iOS a tab runs under the tab bar, and its inset includes the bar.
@@ -83,7 +84,7 @@ export default function Screen({
             <View className="flex-1">{content}</View>
           )}
           <MessageDock />
-          {footer ? (
+          {isFilled && footer ? (
             <View className="border-border gap-2.5 border-t px-5 py-3">
               {footer}
             </View>
