@@ -12,11 +12,13 @@ import {
 } from "../wishlist/on-offer";
 import type { Wish } from "../wishlist/wish";
 import type { Draft } from "./alert";
+import { stoppedAt, type Check } from "./health";
 import type { AlertSettings } from "./settings";
 import { dailyTime } from "./timing";
 
 export interface AlertFacts {
   account: Account;
+  check: Check;
   /** With several accounts, each alert says whose it is. */
   namesAccount: boolean;
   store: NamedStorefront | null;
@@ -129,17 +131,18 @@ function marketAlert(store: NamedStorefront, { now }: AlertFacts): Content[] {
   ];
 }
 
-function signInAlert({ account: { signedOutAt }, now }: AlertFacts): Content[] {
-  if (signedOutAt === null) return [];
+function signInAlert({ account, check, now }: AlertFacts): Content[] {
+  const since = stoppedAt({ ...check, account });
+  if (since === null) return [];
   return [
     {
       kind: "signIn",
-      topic: `sign-in/${signedOutAt}`,
+      topic: `sign-in/${since}`,
       title: "Sign in again: alerts have stopped",
-      body: "Riot ended this sign-in, so the store cannot be checked",
+      body: "This sign-in has ended, so the store cannot be checked",
       link: "/",
       at: now,
-      endsAt: signedOutAt + 365 * DAY,
+      endsAt: since + 365 * DAY,
       isQuiet: false,
     },
   ];

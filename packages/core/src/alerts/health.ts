@@ -11,7 +11,11 @@ export const CheckSchema = v.object({
   triedAt: v.number(),
   /** Why the last try failed. */
   failure: v.nullable(
-    v.object({ message: v.string(), retryAt: v.optional(v.number()) }),
+    v.object({
+      message: v.string(),
+      retryAt: v.optional(v.number()),
+      needsSignIn: v.optional(v.boolean()),
+    }),
   ),
 });
 
@@ -38,6 +42,18 @@ export function problemOf({ account, failure }: AccountCheck): string | null {
   return account.signedOutAt === null
     ? (failure?.message ?? null)
     : new Failure("signed-out").message;
+}
+
+/**
+ * Since when only a sign-in can bring checks back. An account whose secrets are
+ * not on this phone is not marked as signed out, so its last check tells.
+ */
+export function stoppedAt(check: AccountCheck): number | null {
+  const { account, checkedAt, failure } = check;
+  return (
+    account.signedOutAt ??
+    (failure?.needsSignIn ? (checkedAt ?? account.addedAt) : null)
+  );
 }
 
 /** "today at 01:12" or "4 Jan at 01:12". */

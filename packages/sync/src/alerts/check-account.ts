@@ -1,5 +1,5 @@
 import type { Check } from "@companion/core/alerts/health";
-import { Failure, toFailure } from "@companion/core/failure";
+import { Failure, isFailure, toFailure } from "@companion/core/failure";
 import { MINUTE } from "@companion/core/time";
 
 import { storeRecord, type CurrentStore } from "../store/records";
@@ -59,6 +59,7 @@ export async function checkAccount(
 ): Promise<boolean> {
   const { records } = sync;
   const saved = await records.read(storeRecord(accountId));
+  const { failure: before } = await records.read(checkRecord(accountId));
   const fetched = await fetchStore(sync, accountId, saved, force).catch(
     toFailure,
   );
@@ -68,15 +69,18 @@ export async function checkAccount(
     isStoreNew,
   }).then(() => fetched, toFailure);
 
+  const needsSignIn = isFailure(outcome, "signed-out");
   await records.update(checkRecord(accountId), (last) => {
     const triedAt = sync.now();
     if (outcome instanceof Failure) {
       const { message, retryAt } = outcome;
-      return { ...last, triedAt, failure: { message, retryAt } };
+      return { ...last, triedAt, failure: { message, retryAt, needsSignIn } };
     }
     return last.checkedAt === outcome.fetchedAt && !last.failure
       ? last
       : { checkedAt: outcome.fetchedAt, triedAt, failure: null };
   });
+  if (needsSignIn !== !!before?.needsSignIn)
+    await raiseAlerts(sync, outbox, accountId);
   return !(outcome instanceof Failure);
 }

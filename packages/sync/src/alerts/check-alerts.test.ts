@@ -296,31 +296,3 @@ test("a check costs three requests, one more before an alert, and none while fre
   await user.check();
   assert.equal(standIn.requests.length, 2 * 3 + 1);
 });
-
-test("a sign-out is announced once, and ends that account's reminders", async () => {
-  const { user, phone, standIn } = await wishedAndReset();
-  standIn.setFault("signed-out", true);
-  for (let run = 0; run < 3; run++) {
-    await user.check();
-    standIn.passReset();
-  }
-  assert.deepEqual(titles(user.shown("signIn")), [
-    "Sign in again: alerts have stopped",
-  ]);
-  assert.deepEqual(await phone.notifier.pending(), []);
-});
-
-test("signing in again takes the sign-in alert off the screen and the badge", async () => {
-  const { user, phone, standIn } = await wishedAndReset();
-  standIn.setFault("signed-out", true);
-  await user.check();
-  const [{ id }] = user.shown("signIn");
-  assert.ok(phone.notifier.tray.has(id));
-
-  standIn.setFault("signed-out", false);
-  await phone.signIn();
-  await user.check();
-  assert.equal(phone.notifier.tray.has(id), false);
-  const kinds = (await readAlerts(phone.sync)).map(({ kind }) => kind);
-  assert.equal(kinds.includes("signIn"), false);
-});

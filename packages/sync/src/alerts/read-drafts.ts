@@ -7,13 +7,13 @@ import { accountsRecord, readAccounts } from "../accounts/accounts";
 import { ownedRecord, storeRecord } from "../store/records";
 import type { Sync } from "../sync";
 import { readWishes, wishlistRecord } from "../wishlist/wishlist";
-import { alertSettingsRecord } from "./records";
+import { alertSettingsRecord, checkRecord } from "./records";
 
 const HISTORY = 14 * DAY;
 
 /** The keys of all the records that drafts are made from. */
 export function draftKeys(accountIds: string[]): string[] {
-  const refs = [storeRecord, wishlistRecord, ownedRecord];
+  const refs = [storeRecord, wishlistRecord, ownedRecord, checkRecord];
   return [
     accountsRecord.key,
     alertSettingsRecord.key,
@@ -27,8 +27,9 @@ export async function readDrafts(
   accountId: string,
 ): Promise<Drafts> {
   const { records } = sync;
-  const [accounts, store, wishes, owned, settings] = await Promise.all([
+  const [accounts, check, store, wishes, owned, settings] = await Promise.all([
     readAccounts(sync),
+    records.read(checkRecord(accountId)),
     records.read(storeRecord(accountId)),
     readWishes(sync, accountId),
     records.read(ownedRecord(accountId)),
@@ -40,6 +41,7 @@ export async function readDrafts(
   const list = account
     ? draftAlerts({
         account,
+        check,
         namesAccount: accounts.length > 1,
         store,
         wishes,

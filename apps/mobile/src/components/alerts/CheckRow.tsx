@@ -7,6 +7,7 @@ import { accountName } from "@companion/core/account";
 import {
   describeCheck,
   problemOf,
+  stoppedAt,
   type AccountCheck,
 } from "@companion/core/alerts/health";
 import Card from "@/components/Card";
@@ -39,7 +40,7 @@ export default function CheckRow({
             {problem}
           </Text>
         ) : null}
-        {check.account.signedOutAt !== null && (
+        {stoppedAt(check) !== null && (
           <View className="flex-row">
             <Chip
               label="Sign in again"

@@ -1,0 +1,80 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { readAccounts } from "../accounts/accounts";
+import { AlertPhone } from "../demo/alert-phone";
+import { updateAlerts } from "./raise-alerts";
+import { readAlerts, readChecks } from "./read-alerts";
+
+process.env.TZ = "UTC";
+
+const CAUSES = {
+  "Riot ends the sign-in": ({ standIn }) =>
+    standIn.setFault("signed-out", true),
+  "the data is restored without the keychain": (phone) => {
+    phone.secrets.values.clear();
+    return phone.restart();
+  },
+};
+
+async function stoppedBy(cause) {
+  const user = await AlertPhone.create();
+  await user.wishForTomorrow();
+  const { phone } = user;
+  phone.standIn.passReset();
+  await cause(phone);
+  await user.check();
+  return { user, phone, standIn: phone.standIn };
+}
+
+for (const [when, cause] of Object.entries(CAUSES)) {
+  test(`when ${when}, the first check says so, and no later one`, async () => {
+    const { user, standIn } = await stoppedBy(cause);
+    for (let run = 0; run < 3; run++) {
+      assert.deepEqual(
+        user.shown("signIn").map(({ title }) => title),
+        ["Sign in again: alerts have stopped"],
+      );
+      standIn.passReset();
+      await user.check();
+    }
+  });
+
+  test(`when ${when}, signing in clears the alert, the badge and the failure at once`, async () => {
+    const { user, phone, standIn } = await stoppedBy(cause);
+    const [{ id }] = user.shown("signIn");
+    assert.ok(phone.notifier.tray.has(id));
+
+    standIn.setFault("signed-out", false);
+    await phone.signIn();
+    await updateAlerts(phone.sync);
+    assert.equal(phone.notifier.tray.has(id), false);
+    const kinds = (await readAlerts(phone.sync)).map(({ kind }) => kind);
+    assert.equal(kinds.includes("signIn"), false);
+    assert.equal((await readChecks(phone.sync))[0].failure, null);
+
+    await user.check();
+    assert.equal(user.shown("wish").length, 1);
+    assert.equal(user.shown("signIn").length, 1);
+  });
+}
+
+test("a sign-out ends that account's reminders", async () => {
+  const { phone } = await stoppedBy(CAUSES["Riot ends the sign-in"]);
+  assert.deepEqual(await phone.notifier.pending(), []);
+});
+
+test("secrets that come back need no sign-in", async () => {
+  let secrets;
+  const { user, phone } = await stoppedBy((phone) => {
+    secrets = new Map(phone.secrets.values);
+    return CAUSES["the data is restored without the keychain"](phone);
+  });
+  assert.equal((await readAccounts(phone.sync))[0].signedOutAt, null);
+  const [{ id }] = user.shown("signIn");
+
+  for (const [key, value] of secrets) phone.secrets.values.set(key, value);
+  assert.equal(await user.check(), true);
+  assert.equal(user.shown("wish").length, 1);
+  assert.equal(phone.notifier.tray.has(id), false);
+});
