@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { View, type DimensionValue } from "react-native";
 
-import { Image } from "expo-image";
-
 import { useRuntime } from "@/lib/runtime/use-runtime";
 
+import Bitmap from "./Bitmap";
 import Icon, { type IconName } from "./Icon";
 
 /** One of the catalog's pictures, or an icon where there is none or it fails. */
@@ -34,13 +33,11 @@ export default function Picture({
     );
   }
   return (
-    <Image
+    <Bitmap
       source={demo ? demo.media(url) : url}
-      recyclingKey={url}
-      contentFit={fit}
-      cachePolicy="memory-disk"
-      accessibilityLabel=""
-      style={{ width, height }}
+      width={width}
+      height={height}
+      fit={fit}
       onDisplay={onSettled}
       onError={() => {
         setFailedUrl(url);

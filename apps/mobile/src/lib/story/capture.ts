@@ -16,6 +16,3 @@ export function captureStory(view: View): Promise<string> {
     height: STORY_PIXELS.height / scale,
   });
 }
-
-/** A phone loads the pictures of any mounted view, in sight or not. */
-export function loadPictures(_view: View): void {}

@@ -11,9 +11,3 @@ export function captureStory(view: View): Promise<string> {
     ...STORY_PIXELS,
   });
 }
-
-/** expo-image loads lazily in a browser, so never for a view out of sight. */
-export function loadPictures(view: View): void {
-  for (const image of (view as unknown as HTMLElement).querySelectorAll("img"))
-    image.loading = "eager";
-}

@@ -12,7 +12,6 @@ import { Failure } from "@companion/core/failure";
 import { SECOND } from "@companion/core/time";
 import { showFailure } from "@/lib/messages/messages";
 
-import { loadPictures } from "./capture";
 import { shareStory } from "./share-story";
 
 /** Time for the last picture to reach the screen after it reports in. */
@@ -31,10 +30,6 @@ export function useStoryExport(
     setHolds((count) => count + 1);
     return () => setHolds((count) => count - 1);
   }, []);
-
-  useEffect(() => {
-    if (holds > 0 && view.current) loadPictures(view.current);
-  }, [holds]);
 
   const giveUp = useEffectEvent(() => {
     const message = "The pictures did not load. Check your network and retry.";
