@@ -19,7 +19,7 @@ import { readWishlist } from "../wishlist/read-wishlist";
 import { setWished, wishlistRecord } from "../wishlist/wishlist";
 import { checkAlerts, checkInBackground } from "./check-alerts";
 import { updateAlerts } from "./raise-alerts";
-import { readAlerts, readChecks } from "./read-alerts";
+import { readChecks } from "./read-alerts";
 
 process.env.TZ = "UTC";
 
