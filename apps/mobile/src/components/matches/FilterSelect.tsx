@@ -41,7 +41,7 @@ function FilterSelect({
             names={names}
             onPick={(picked) => {
               setIsOpen(false);
-              onChange({ ...filter, [field]: picked });
+              if (picked !== value) onChange({ ...filter, [field]: picked });
             }}
           />
         </Sheet>
