@@ -35,7 +35,8 @@ export default {
   web: { output: "single", favicon: "./assets/icon.png" },
   plugins: [
     "./plugins/with-least-access.js",
-    "expo-router",
+    // The sitemap is drawn outside the root layout, which alone hides the splash.
+    ["expo-router", { sitemap: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

@@ -4,8 +4,8 @@ import "@/globals.css";
 import "@/lib/alerts/background-task";
 import "@/lib/glance/register-widget";
 
-import { isRunningInExpoGo, registerRootComponent } from "expo";
-import { preventAutoHideAsync, setOptions } from "expo-splash-screen";
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
 
 import Root from "@/components/shell/Root";
 import { openRealSync } from "@/lib/runtime/runtime";
@@ -14,7 +14,5 @@ import { openRealSync } from "@/lib/runtime/runtime";
 openRealSync().catch(() => {});
 
 void preventAutoHideAsync();
-// Android would fade the splash out over the drawn store for 400 ms.
-if (!isRunningInExpoGo()) setOptions({ duration: 0 });
 
 registerRootComponent(Root);

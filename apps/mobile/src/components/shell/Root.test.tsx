@@ -7,15 +7,23 @@ import {
   render,
   screen,
 } from "expo-router/testing-library";
-import { hide } from "expo-splash-screen";
+import { hide, setOptions } from "expo-splash-screen";
 import { create } from "zustand";
 
+import { STORE_LINK } from "@companion/core/glance/names";
 import { DAY } from "@companion/core/time";
 import { storeRecord } from "@companion/sync/store/records";
 
 import Root from "./Root";
 
-jest.mock("expo-splash-screen", () => ({ hide: jest.fn() }));
+jest.mock("expo-splash-screen", () => ({
+  hide: jest.fn(),
+  setOptions: jest.fn(),
+}));
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  isRunningInExpoGo: () => false,
+}));
 jest.mock("expo-router/build/qualified-entry", () => ({
   App: () => mockRouter(),
 }));
@@ -39,6 +47,7 @@ const clocks = () => screen.queryAllByText("New offers in", HIDDEN_TOO);
 
 async function start(link = null) {
   hide.mockClear();
+  setOptions.mockClear();
   jest.spyOn(require("expo-linking"), "getLinkingURL").mockReturnValue(link);
   useRoutes.setState(null, true);
   render(<Root />);
@@ -50,6 +59,7 @@ test("the saved store is drawn before the router and any request, then handed ov
   const { offers } = await phone.sync.records.read(storeRecord(accountId));
   const requests = phone.standIn.requests.length;
   await start();
+  expect(setOptions).toHaveBeenCalledWith({ duration: 0 });
   expect(hide).toHaveBeenCalled();
   expect(clocks()).toHaveLength(1);
   expect(screen.getAllByLabelText(/ to wishlist$/, HIDDEN_TOO)).toHaveLength(
@@ -81,6 +91,18 @@ test("a new install keeps the splash until Welcome is drawn", async () => {
   expect(
     screen.getByRole("button", { name: "Try the demo" }),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  [STORE_LINK, 1],
+  ["companiontracker://", 1],
+  ["companiontracker://?from=widget", 1],
+  ["companiontracker://history", 0],
+  ["companiontracker://a:b/", 0],
+])("started by %s, it draws %i stores first", async (link, count) => {
+  await usedPhone();
+  await start(link);
+  expect(clocks()).toHaveLength(count);
 });
 
 test("a link to another screen does not flash the store", async () => {

@@ -1,8 +1,9 @@
 import { createContext, use, useLayoutEffect } from "react";
 
+import { isRunningInExpoGo } from "expo";
 import { getLinkingURL } from "expo-linking";
 import { useIsFocused } from "expo-router";
-import { hide } from "expo-splash-screen";
+import { hide, setOptions } from "expo-splash-screen";
 
 /** True for the Store that is drawn ahead of the router, where no router hook works. */
 export const IsFirstPaintContext = createContext(false);
@@ -17,10 +18,13 @@ export function useIsInFront(): boolean {
   return !useIsFirstPaint() && useIsFocused();
 }
 
+/** In the app's own scheme, what follows two slashes is a screen and not a host. */
+const NO_PATH = /^(\w+:\/*|https?:\/\/[^/]+\/?)([?#].*)?$/;
+
 /** False when a link to another screen started the app. */
 export function opensOnStore(): boolean {
   const link = getLinkingURL();
-  return !link || new URL(link).pathname.length <= 1;
+  return !link || NO_PATH.test(link);
 }
 
 export const EndFirstPaintContext = createContext(() => {});
@@ -29,6 +33,8 @@ export const EndFirstPaintContext = createContext(() => {});
 export function useUncover(): void {
   const endFirstPaint = use(EndFirstPaintContext);
   useLayoutEffect(() => {
+    // Each new Android activity would fade its splash over the store for 400 ms.
+    if (!isRunningInExpoGo()) setOptions({ duration: 0 });
     hide();
     endFirstPaint();
   }, [endFirstPaint]);
