@@ -4,7 +4,7 @@ const MESSAGES = {
   "rate-limited": "Riot asked the app to slow down.",
   maintenance: "VALORANT is down for maintenance.",
   unavailable: "Riot's servers did not answer properly. Try again soon.",
-  "signed-out": "Riot ended this sign-in. Sign in again to continue.",
+  "signed-out": "This sign-in has ended. Sign in again to continue.",
   "sign-in": "The sign-in did not finish. Try again.",
   "not-found": "Riot does not have this.",
   refused: "Riot refused the request.",

@@ -64,7 +64,7 @@ test(
     const faults = {
       Offline: /Offline · as of/,
       Maintenance: /down for maintenance/,
-      "Signed out": /Riot ended this sign-in/,
+      "Signed out": /This sign-in has ended/,
     };
     for (const [fault, notice] of Object.entries(faults)) {
       await panel();
@@ -80,9 +80,7 @@ test(
       .getByRole("button", { name: "Sign in to a demo account" })
       .click();
     await page.getByText(COUNTDOWN).waitFor();
-    await page
-      .getByText(/Riot ended this sign-in/)
-      .waitFor({ state: "hidden" });
+    await page.getByText(/This sign-in has ended/).waitFor({ state: "hidden" });
   },
 );
 

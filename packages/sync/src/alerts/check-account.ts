@@ -41,7 +41,8 @@ async function fetchStore(
     (isPartial(saved) || saved.offers.length === 0) &&
     Math.abs(now - saved.fetchedAt) >= ASK_AGAIN_AFTER;
   const store = await refreshStore(sync, accountId, {
-    force: force || asksAgain,
+    // Or a store that is still fresh would pass for a working sign-in.
+    force: force || asksAgain || !!last.failure?.needsSignIn,
   });
   if (isPartial(store))
     throw new Failure("unreadable", {
@@ -69,8 +70,13 @@ export async function checkAccount(
     isStoreNew,
   }).then(() => fetched, toFailure);
 
-  const needsSignIn = isFailure(outcome, "signed-out");
+  const neededSignIn = !!before?.needsSignIn;
+  const needsSignIn =
+    isFailure(fetched, "signed-out") ||
+    (neededSignIn && isFailure(fetched, "keychain"));
   await records.update(checkRecord(accountId), (last) => {
+    // The player signed in while this check ran.
+    if (needsSignIn && neededSignIn && !last.failure) return last;
     const triedAt = sync.now();
     if (outcome instanceof Failure) {
       const { message, retryAt } = outcome;
@@ -80,7 +86,6 @@ export async function checkAccount(
       ? last
       : { checkedAt: outcome.fetchedAt, triedAt, failure: null };
   });
-  if (needsSignIn !== !!before?.needsSignIn)
-    await raiseAlerts(sync, outbox, accountId);
+  if (needsSignIn !== neededSignIn) await raiseAlerts(sync, outbox, accountId);
   return !(outcome instanceof Failure);
 }

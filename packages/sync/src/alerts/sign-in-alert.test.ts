@@ -3,18 +3,23 @@ import { test } from "node:test";
 
 import { readAccounts } from "../accounts/accounts";
 import { AlertPhone } from "../demo/alert-phone";
+import { checkAccount } from "./check-account";
+import { checkAlerts } from "./check-alerts";
+import { Outbox } from "./outbox";
 import { updateAlerts } from "./raise-alerts";
 import { readAlerts, readChecks } from "./read-alerts";
 
 process.env.TZ = "UTC";
 
+function loseSecrets(phone) {
+  phone.secrets.values.clear();
+  return phone.restart();
+}
+
 const CAUSES = {
   "Riot ends the sign-in": ({ standIn }) =>
     standIn.setFault("signed-out", true),
-  "the data is restored without the keychain": (phone) => {
-    phone.secrets.values.clear();
-    return phone.restart();
-  },
+  "the data is restored without the keychain": loseSecrets,
 };
 
 async function stoppedBy(cause) {
@@ -57,7 +62,42 @@ for (const [when, cause] of Object.entries(CAUSES)) {
     assert.equal(user.shown("wish").length, 1);
     assert.equal(user.shown("signIn").length, 1);
   });
+
+  test(`when ${when}, a check that ends after the sign-in raises no alert`, async () => {
+    const { user, phone, standIn } = await stoppedBy(cause);
+    standIn.setFault("signed-out", false);
+    const { notifier } = phone;
+    const pending = notifier.pending.bind(notifier);
+    notifier.pending = async () => {
+      notifier.pending = pending;
+      await phone.signIn();
+      return pending();
+    };
+    await checkAccount(
+      phone.sync,
+      new Outbox(phone.sync, notifier),
+      user.accountIds[0],
+      false,
+    );
+    await updateAlerts(phone.sync);
+    assert.deepEqual((await readChecks(phone.sync))[0].failure, null);
+    assert.equal(user.shown("signIn").length, 1);
+  });
 }
+
+test("missing secrets alert once, through a fresh store and a keychain that throws", async () => {
+  const user = await AlertPhone.create();
+  const { phone } = user;
+  await loseSecrets(phone);
+  await checkAlerts(phone.sync, { force: true });
+  for (const isLocked of [false, true, false]) {
+    phone.secrets.isLocked = isLocked;
+    assert.equal(await user.check(), false);
+    const [{ id }, ...repeats] = user.shown("signIn");
+    assert.ok(phone.notifier.tray.has(id));
+    assert.deepEqual(repeats, []);
+  }
+});
 
 test("a sign-out ends that account's reminders", async () => {
   const { phone } = await stoppedBy(CAUSES["Riot ends the sign-in"]);
@@ -68,7 +108,7 @@ test("secrets that come back need no sign-in", async () => {
   let secrets;
   const { user, phone } = await stoppedBy((phone) => {
     secrets = new Map(phone.secrets.values);
-    return CAUSES["the data is restored without the keychain"](phone);
+    return loseSecrets(phone);
   });
   assert.equal((await readAccounts(phone.sync))[0].signedOutAt, null);
   const [{ id }] = user.shown("signIn");

@@ -108,10 +108,7 @@ export class Session {
   async #load(): Promise<Saved> {
     this.#saved ??= parseSaved(await this.#vault.read(this.#name));
     // Secrets stay on one phone, so a restored or imported account has none.
-    if (!this.#saved)
-      throw new Failure("signed-out", {
-        message: "This phone has no sign-in for this account. Sign in again.",
-      });
+    if (!this.#saved) throw new Failure("signed-out");
     return this.#isWritten ? this.#saved : this.#keep(this.#saved);
   }
 

@@ -15,6 +15,7 @@ import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { useAccountRank } from "@/lib/accounts/use-account-rank";
+import { useNeedsSignIn } from "@/lib/accounts/use-needs-sign-in";
 import { useCatalogPart } from "@/lib/catalog/use-catalog";
 
 export default function AccountCard({
@@ -32,6 +33,7 @@ export default function AccountCard({
 }): ReactElement {
   const names = useCatalogPart("game");
   const { rank, isLoading } = useAccountRank(account);
+  const needsSignIn = useNeedsSignIn(account);
   const name = accountName(account);
   const isCramped = useIsCramped();
   const noRank = isLoading ? "Loading rank…" : "Rank not available";
@@ -78,7 +80,7 @@ export default function AccountCard({
           onPress={onRemove}
         />
       </View>
-      {account.signedOutAt !== null && (
+      {needsSignIn && (
         <Notice
           icon="alert-circle-outline"
           text="Signed out. Its data is kept."

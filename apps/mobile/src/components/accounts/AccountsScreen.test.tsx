@@ -8,6 +8,7 @@ import {
   switchAccount,
 } from "@companion/sync/accounts/accounts";
 import { removeAccount } from "@companion/sync/accounts/remove-account";
+import { checkAlerts } from "@companion/sync/alerts/check-alerts";
 import { alertSettingsRecord } from "@companion/sync/alerts/records";
 import { setWished } from "@companion/sync/wishlist/wishlist";
 
@@ -130,6 +131,17 @@ test("adding an account, and signing in again, both open the sign-in", async () 
     await launchApp("/accounts");
     expect(screen.getByText("Rank not available")).toBeTruthy();
     await press(button);
+    expect(screen).toHavePathname("/sign-in");
+  }
+});
+
+test("an account whose secrets are not on this phone is offered a sign-in, even with a fresh store", async () => {
+  const { phone } = await usedPhone();
+  phone.secrets.values.clear();
+  await checkAlerts(await phone.restart(), { force: true });
+  for (const path of ["/", "/accounts", "/alerts"]) {
+    await launchApp(path);
+    await press("Sign in again");
     expect(screen).toHavePathname("/sign-in");
   }
 });

@@ -78,14 +78,14 @@ test("acceptance check 11: an expired, unrefreshable token shows the prompt to s
   phone.standIn.setFault("signed-out", true);
   await launchApp();
   await wait(5000);
-  expect(screen.getByText(/Riot ended this sign-in/)).toBeOnTheScreen();
+  expect(screen.getByText(/This sign-in has ended/)).toBeOnTheScreen();
   expect(offerCount()).toBe(4);
 
   phone.standIn.setFault("signed-out", false);
   await press("Sign in again");
   await press("Sign in with game account");
   await submitRiotPage(phone);
-  expect(screen.queryByText(/Riot ended this sign-in/)).toBeNull();
+  expect(screen.queryByText(/This sign-in has ended/)).toBeNull();
   expect(screen.getByText("New offers in")).toBeOnTheScreen();
 });
 

@@ -12,6 +12,7 @@ import {
   type CurrentStore,
 } from "@companion/sync/store/records";
 import { useAccount } from "@/lib/accounts/use-account";
+import { useNeedsSignIn } from "@/lib/accounts/use-needs-sign-in";
 import { useRecord } from "@/lib/records/use-record";
 import { useSync } from "@/lib/runtime/use-runtime";
 
@@ -40,13 +41,13 @@ export function useStoreRequest(): {
 } {
   const sync = useSync();
   const account = useAccount();
+  const needsSignIn = useNeedsSignIn(account);
   const { error, refetch } = useQuery({
     ...storeQuery(sync, account.id),
     enabled: false,
   });
   return {
-    failure:
-      account.signedOutAt === null ? error && toFailure(error) : SIGNED_OUT,
+    failure: needsSignIn ? SIGNED_OUT : error && toFailure(error),
     async refresh() {
       insistOnRefresh(account.id);
       const { isSuccess } = await refetch();
