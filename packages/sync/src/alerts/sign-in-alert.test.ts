@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { readAccounts } from "../accounts/accounts";
 import { AlertPhone } from "../demo/alert-phone";
+import { signInToDemo } from "../demo/demo";
 import { checkAccount } from "./check-account";
 import { checkAlerts } from "./check-alerts";
 import { Outbox } from "./outbox";
@@ -50,8 +51,7 @@ for (const [when, cause] of Object.entries(CAUSES)) {
     const [{ id }] = user.shown("signIn");
     assert.ok(phone.notifier.tray.has(id));
 
-    standIn.setFault("signed-out", false);
-    await phone.signIn();
+    await signInToDemo(phone.sync, standIn);
     await updateAlerts(phone.sync);
     assert.equal(phone.notifier.tray.has(id), false);
     const kinds = (await readAlerts(phone.sync)).map(({ kind }) => kind);
