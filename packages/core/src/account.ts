@@ -40,11 +40,22 @@ export const AccountSchema = v.object({
   /** Null until Riot or the player has named it. */
   region: v.nullable(v.picklist(REGIONS)),
   addedAt: v.number(),
-  /** Since when the account has needed a new sign-in. */
+  /** Since when the account has needed a new sign-in. Riot is not asked meanwhile. */
   signedOutAt: v.nullable(v.number()),
+  /** Since when the keychain has had nothing for it. It is asked again at each use. */
+  secretsMissingAt: v.optional(v.number()),
 });
 
 export type Account = v.InferOutput<typeof AccountSchema>;
+
+/** Since when the account has been of no use without a sign-in, for either reason. */
+export function stoppedAt(account: Account): number | null {
+  return account.signedOutAt ?? account.secretsMissingAt ?? null;
+}
+
+export function needsSignIn(account: Account): boolean {
+  return stoppedAt(account) !== null;
+}
 
 export function accountName({ gameName, tag }: Account): string {
   if (!gameName) return "Your account";

@@ -1,7 +1,6 @@
 import * as v from "valibot";
 
 import { accountsRecord } from "./accounts/accounts";
-import { checkRecord } from "./alerts/records";
 import { appRecord } from "./records/record";
 import { settingsRecord } from "./settings";
 import { storeRecord, walletRecord } from "./store/records";
@@ -29,7 +28,6 @@ export async function readLaunchRecords({
   if (activeId) {
     await Promise.all([
       records.read(storeRecord(activeId)),
-      records.read(checkRecord(activeId)),
       records.read(walletRecord(activeId)),
       records.read(wishlistRecord(activeId)),
     ]);

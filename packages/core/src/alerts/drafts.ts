@@ -1,4 +1,4 @@
-import { accountName, type Account } from "../account";
+import { accountName, stoppedAt, type Account } from "../account";
 import { itemOf } from "../catalog/item";
 import { formatDiscount, formatVP, plural } from "../format";
 import { liveMarket } from "../market/market";
@@ -12,13 +12,11 @@ import {
 } from "../wishlist/on-offer";
 import type { Wish } from "../wishlist/wish";
 import type { Draft } from "./alert";
-import { stoppedAt, type Check } from "./health";
 import type { AlertSettings } from "./settings";
 import { dailyTime } from "./timing";
 
 export interface AlertFacts {
   account: Account;
-  check: Check;
   /** With several accounts, each alert says whose it is. */
   namesAccount: boolean;
   store: NamedStorefront | null;
@@ -131,8 +129,8 @@ function marketAlert(store: NamedStorefront, { now }: AlertFacts): Content[] {
   ];
 }
 
-function signInAlert({ account, check, now }: AlertFacts): Content[] {
-  const since = stoppedAt({ ...check, account });
+function signInAlert({ account, now }: AlertFacts): Content[] {
+  const since = stoppedAt(account);
   if (since === null) return [];
   return [
     {

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import type { Account } from "../account";
+import { needsSignIn, type Account } from "../account";
 import { Failure } from "../failure";
 import { formatDate, formatTime, plural } from "../format";
 import { DAY, localDay } from "../time";
@@ -11,11 +11,7 @@ export const CheckSchema = v.object({
   triedAt: v.number(),
   /** Why the last try failed. */
   failure: v.nullable(
-    v.object({
-      message: v.string(),
-      retryAt: v.optional(v.number()),
-      needsSignIn: v.optional(v.boolean()),
-    }),
+    v.object({ message: v.string(), retryAt: v.optional(v.number()) }),
   ),
 });
 
@@ -39,21 +35,9 @@ export function isStalled({ since, ranAt }: Background, now: number): boolean {
 }
 
 export function problemOf({ account, failure }: AccountCheck): string | null {
-  return account.signedOutAt === null
-    ? (failure?.message ?? null)
-    : new Failure("signed-out").message;
-}
-
-/**
- * Since when only a sign-in can bring checks back. An account whose secrets are
- * not on this phone is not marked as signed out, so its last check tells.
- */
-export function stoppedAt(check: AccountCheck): number | null {
-  const { account, checkedAt, failure } = check;
-  return (
-    account.signedOutAt ??
-    (failure?.needsSignIn ? (checkedAt ?? account.addedAt) : null)
-  );
+  return needsSignIn(account)
+    ? new Failure("signed-out").message
+    : (failure?.message ?? null);
 }
 
 /** "today at 01:12" or "4 Jan at 01:12". */

@@ -21,7 +21,6 @@ import {
   webViewSignInUrl,
 } from "@companion/riot/sign-in/web-view-flow";
 
-import { checkRecord } from "../alerts/records";
 import { accountScope } from "../records/record";
 import type { Sync } from "../sync";
 import {
@@ -78,10 +77,6 @@ async function enroll(sync: Sync, grant: Grant): Promise<string> {
   await listForRemovalIfNew(sync, id);
   await sync.sessions.adopt(id, grant);
   const known = await readAccount(sync, id);
-  if (known)
-    await sync.records.update(checkRecord(id), (check) =>
-      check.failure?.needsSignIn ? { ...check, failure: null } : check,
-    );
   await putAccount(sync, {
     id,
     gameName: name?.gameName ?? known?.gameName ?? "",

@@ -41,8 +41,7 @@ async function fetchStore(
     (isPartial(saved) || saved.offers.length === 0) &&
     Math.abs(now - saved.fetchedAt) >= ASK_AGAIN_AFTER;
   const store = await refreshStore(sync, accountId, {
-    // Or a store that is still fresh would pass for a working sign-in.
-    force: force || asksAgain || !!last.failure?.needsSignIn,
+    force: force || asksAgain,
   });
   if (isPartial(store))
     throw new Failure("unreadable", {
@@ -60,7 +59,6 @@ export async function checkAccount(
 ): Promise<boolean> {
   const { records } = sync;
   const saved = await records.read(storeRecord(accountId));
-  const { failure: before } = await records.read(checkRecord(accountId));
   const fetched = await fetchStore(sync, accountId, saved, force).catch(
     toFailure,
   );
@@ -70,22 +68,19 @@ export async function checkAccount(
     isStoreNew,
   }).then(() => fetched, toFailure);
 
-  const neededSignIn = !!before?.needsSignIn;
-  const needsSignIn =
-    isFailure(fetched, "signed-out") ||
-    (neededSignIn && isFailure(fetched, "keychain"));
   await records.update(checkRecord(accountId), (last) => {
-    // The player signed in while this check ran.
-    if (needsSignIn && neededSignIn && !last.failure) return last;
     const triedAt = sync.now();
     if (outcome instanceof Failure) {
       const { message, retryAt } = outcome;
-      return { ...last, triedAt, failure: { message, retryAt, needsSignIn } };
+      // The account itself says that it needs a sign-in, and only until it has one.
+      const failure = isFailure(outcome, "signed-out")
+        ? null
+        : { message, retryAt };
+      return { ...last, triedAt, failure };
     }
     return last.checkedAt === outcome.fetchedAt && !last.failure
       ? last
       : { checkedAt: outcome.fetchedAt, triedAt, failure: null };
   });
-  if (needsSignIn !== neededSignIn) await raiseAlerts(sync, outbox, accountId);
   return !(outcome instanceof Failure);
 }

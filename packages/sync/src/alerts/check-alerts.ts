@@ -1,5 +1,6 @@
 import { Semaphore } from "async-mutex";
 
+import { needsSignIn } from "@companion/core/account";
 import { SECOND } from "@companion/core/time";
 
 import type { Sync } from "../sync";
@@ -38,7 +39,9 @@ export async function checkAlerts(
     outbox.sweep(),
     ...checks.map(({ account }) =>
       turns.runExclusive(async () => {
-        if (await checkAccount(sync, outbox, account.id, !!force)) succeeded++;
+        // A store that is still fresh must not pass for a working sign-in.
+        const insists = !!force || needsSignIn(account);
+        if (await checkAccount(sync, outbox, account.id, insists)) succeeded++;
         // Now, since a slower account must not let a replaced reminder fire.
         await raiseReminders(sync, outbox);
       }),

@@ -1,3 +1,4 @@
+import { needsSignIn } from "@companion/core/account";
 import { draftAlerts } from "@companion/core/alerts/drafts";
 import type { Drafts } from "@companion/core/alerts/ledger";
 import { draftReminders } from "@companion/core/alerts/reminders";
@@ -7,13 +8,13 @@ import { accountsRecord, readAccounts } from "../accounts/accounts";
 import { ownedRecord, storeRecord } from "../store/records";
 import type { Sync } from "../sync";
 import { readWishes, wishlistRecord } from "../wishlist/wishlist";
-import { alertSettingsRecord, checkRecord } from "./records";
+import { alertSettingsRecord } from "./records";
 
 const HISTORY = 14 * DAY;
 
 /** The keys of all the records that drafts are made from. */
 export function draftKeys(accountIds: string[]): string[] {
-  const refs = [storeRecord, wishlistRecord, ownedRecord, checkRecord];
+  const refs = [storeRecord, wishlistRecord, ownedRecord];
   return [
     accountsRecord.key,
     alertSettingsRecord.key,
@@ -27,9 +28,8 @@ export async function readDrafts(
   accountId: string,
 ): Promise<Drafts> {
   const { records } = sync;
-  const [accounts, check, store, wishes, owned, settings] = await Promise.all([
+  const [accounts, store, wishes, owned, settings] = await Promise.all([
     readAccounts(sync),
-    records.read(checkRecord(accountId)),
     records.read(storeRecord(accountId)),
     readWishes(sync, accountId),
     records.read(ownedRecord(accountId)),
@@ -41,7 +41,6 @@ export async function readDrafts(
   const list = account
     ? draftAlerts({
         account,
-        check,
         namesAccount: accounts.length > 1,
         store,
         wishes,
@@ -57,7 +56,7 @@ export async function readReminderDrafts(sync: Sync): Promise<Drafts> {
   const { records } = sync;
   const stores = await Promise.all(
     (await readAccounts(sync))
-      .filter(({ signedOutAt }) => signedOutAt === null)
+      .filter((account) => !needsSignIn(account))
       .map(({ id }) => records.read(storeRecord(id))),
   );
   const resets = stores.flatMap((store) => (store ? [store.resetsAt] : []));

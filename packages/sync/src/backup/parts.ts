@@ -28,18 +28,19 @@ import {
   type Part,
 } from "./part";
 
-const account: Part<Omit<Account, "id" | "signedOutAt">> = {
-  schema: v.omit(AccountSchema, ["id", "signedOutAt"]),
-  async export(sync, accountId, emit) {
-    emit(v.parse(account.schema, await readAccount(sync, accountId)));
-  },
-  async merge(sync, id, data) {
-    if (await readAccount(sync, id)) return 0;
-    // A backup has no secrets, so the account asks for a sign-in.
-    await putAccount(sync, { id, ...data, signedOutAt: sync.now() });
-    return 1;
-  },
-};
+const account: Part<Omit<Account, "id" | "signedOutAt" | "secretsMissingAt">> =
+  {
+    schema: v.omit(AccountSchema, ["id", "signedOutAt", "secretsMissingAt"]),
+    async export(sync, accountId, emit) {
+      emit(v.parse(account.schema, await readAccount(sync, accountId)));
+    },
+    async merge(sync, id, data) {
+      if (await readAccount(sync, id)) return 0;
+      // A backup has no secrets, so the account asks for a sign-in.
+      await putAccount(sync, { id, ...data, signedOutAt: sync.now() });
+      return 1;
+    },
+  };
 
 const match: Part<PackedMatch> = {
   schema: PackedMatchSchema,

@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 
+import type { Account } from "@companion/core/account";
 import { Failure } from "@companion/core/failure";
 import { MINUTE, SECOND } from "@companion/core/time";
 import { renewWithRefreshToken } from "@companion/riot/sign-in/browser-flow";
@@ -66,7 +67,7 @@ export class Session {
       const account = await readAccount(this.sync, this.accountId);
       if (!account || account.signedOutAt !== null)
         throw new Failure("signed-out");
-      let saved = await this.#load();
+      let saved = await this.#load(account);
       const isExpired = saved.expiresAt - EXPIRY_MARGIN <= this.sync.now();
       if (isExpired || saved.accessToken === refused?.accessToken) {
         const grant = await this.#renew(saved.credential);
@@ -105,9 +106,14 @@ export class Session {
     });
   }
 
-  async #load(): Promise<Saved> {
+  async #load({ id, secretsMissingAt }: Account): Promise<Saved> {
     this.#saved ??= parseSaved(await this.#vault.read(this.#name));
-    // Secrets stay on one phone, so a restored or imported account has none.
+    // Secrets stay on one phone, so a restored account has none.
+    const since = this.#saved
+      ? undefined
+      : (secretsMissingAt ?? this.sync.now());
+    if (since !== secretsMissingAt)
+      await changeAccount(this.sync, id, { secretsMissingAt: since });
     if (!this.#saved) throw new Failure("signed-out");
     return this.#isWritten ? this.#saved : this.#keep(this.#saved);
   }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import {
   accountName,
+  needsSignIn,
   REGION_NAMES,
   type Account,
 } from "@companion/core/account";
@@ -15,7 +16,6 @@ import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
 import { useIsCramped } from "@/lib/access/use-is-cramped";
 import { useAccountRank } from "@/lib/accounts/use-account-rank";
-import { useNeedsSignIn } from "@/lib/accounts/use-needs-sign-in";
 import { useCatalogPart } from "@/lib/catalog/use-catalog";
 
 export default function AccountCard({
@@ -33,7 +33,6 @@ export default function AccountCard({
 }): ReactElement {
   const names = useCatalogPart("game");
   const { rank, isLoading } = useAccountRank(account);
-  const needsSignIn = useNeedsSignIn(account);
   const name = accountName(account);
   const isCramped = useIsCramped();
   const noRank = isLoading ? "Loading rank…" : "Rank not available";
@@ -80,7 +79,7 @@ export default function AccountCard({
           onPress={onRemove}
         />
       </View>
-      {needsSignIn && (
+      {needsSignIn(account) && (
         <Notice
           icon="alert-circle-outline"
           text="Signed out. Its data is kept."

@@ -3,11 +3,10 @@ import { View } from "react-native";
 
 import { router } from "expo-router";
 
-import { accountName } from "@companion/core/account";
+import { accountName, needsSignIn } from "@companion/core/account";
 import {
   describeCheck,
   problemOf,
-  stoppedAt,
   type AccountCheck,
 } from "@companion/core/alerts/health";
 import Card from "@/components/Card";
@@ -40,7 +39,7 @@ export default function CheckRow({
             {problem}
           </Text>
         ) : null}
-        {stoppedAt(check) !== null && (
+        {needsSignIn(check.account) && (
           <View className="flex-row">
             <Chip
               label="Sign in again"

@@ -2,6 +2,7 @@ import { useMemo } from "react";
 
 import { useQuery } from "@tanstack/react-query";
 
+import { needsSignIn } from "@companion/core/account";
 import { Failure, toFailure } from "@companion/core/failure";
 import type { Wallet } from "@companion/core/store/wallet";
 import { refreshOwned, refreshWallet } from "@companion/sync/store/belongings";
@@ -12,7 +13,6 @@ import {
   type CurrentStore,
 } from "@companion/sync/store/records";
 import { useAccount } from "@/lib/accounts/use-account";
-import { useNeedsSignIn } from "@/lib/accounts/use-needs-sign-in";
 import { useRecord } from "@/lib/records/use-record";
 import { useSync } from "@/lib/runtime/use-runtime";
 
@@ -41,13 +41,12 @@ export function useStoreRequest(): {
 } {
   const sync = useSync();
   const account = useAccount();
-  const needsSignIn = useNeedsSignIn(account);
   const { error, refetch } = useQuery({
     ...storeQuery(sync, account.id),
     enabled: false,
   });
   return {
-    failure: needsSignIn ? SIGNED_OUT : error && toFailure(error),
+    failure: needsSignIn(account) ? SIGNED_OUT : error && toFailure(error),
     async refresh() {
       insistOnRefresh(account.id);
       const { isSuccess } = await refetch();
